@@ -1,0 +1,4 @@
+import { registerApp } from '../src/registerApp';
+import { createDevServices } from './createDevServices';
+
+registerApp(createDevServices());

@@ -1,0 +1,58 @@
+import { type ReactElement, useState } from 'react';
+import { useColorScheme, View } from 'react-native';
+import Svg, { Circle, Path, Polyline } from 'react-native-svg';
+
+import type { CourseMapProps } from '../../src/services/device';
+import { projectCoursePath } from './projectCoursePath';
+
+const GRID_SPACING = 24;
+const ROUTE_PADDING = 24;
+const COLORS = {
+  light: { background: '#f2f4f7', grid: '#e4e6ea' },
+  dark: { background: '#1c273b', grid: '#26324a' },
+};
+
+/** The browser has no map tiles, so this plots the route or the start on a plain grid. */
+export function PreviewCourseMap({ raceName, start, coursePath, color, height }: CourseMapProps): ReactElement {
+  const [width, setWidth] = useState(0);
+  const colors = useColorScheme() === 'dark' ? COLORS.dark : COLORS.light;
+  const points = projectCoursePath(coursePath ?? [start], { width, height, padding: ROUTE_PADDING });
+  const [startPoint] = points;
+
+  return (
+    <View
+      role="img"
+      aria-label={`Map of ${raceName}`}
+      style={{ height, backgroundColor: colors.background }}
+      onLayout={(event) => setWidth(event.nativeEvent.layout.width)}
+    >
+      {width > 0 && startPoint !== undefined && (
+        <Svg width={width} height={height}>
+          <Path d={buildGridPath(width, height)} stroke={colors.grid} />
+          <Polyline
+            points={points.map(({ x, y }) => `${x},${y}`).join(' ')}
+            fill="none"
+            stroke={color}
+            strokeWidth={3.5}
+            strokeLinecap="round"
+            strokeLinejoin="round"
+          />
+          <Circle cx={startPoint.x} cy={startPoint.y} r={points.length > 1 ? 13 : 28} fill={color} opacity={0.14} />
+          <Circle cx={startPoint.x} cy={startPoint.y} r={8} fill={color} stroke={colors.background} strokeWidth={3} />
+        </Svg>
+      )}
+    </View>
+  );
+}
+
+function buildGridPath(width: number, height: number): string {
+  const columns = listGridOffsets(width).map((x) => `M${x} 0V${height}`);
+  const rows = listGridOffsets(height).map((y) => `M0 ${y}H${width}`);
+  return [...columns, ...rows].join('');
+}
+
+/** One line passes through the centre, where a lone marker is. */
+function listGridOffsets(length: number): number[] {
+  const firstOffset = (length / 2) % GRID_SPACING;
+  return Array.from({ length: Math.ceil(length / GRID_SPACING) }, (_, index) => firstOffset + index * GRID_SPACING);
+}
