@@ -1,0 +1,33 @@
+import { addDays, addMonths, differenceInCalendarDays, lightFormat, parseISO } from 'date-fns';
+
+// A calendar date is a 'YYYY-MM-DD' string, so `<` and `>` compare dates. `new Date(string)` would read it as UTC
+// midnight, which is the previous day west of UTC; `parseISO` reads it as local midnight.
+
+/** The local calendar date of an instant, given as a `Date` or an ISO timestamp. */
+export function toCalendarDate(instant: Date | string): string {
+  return lightFormat(typeof instant === 'string' ? parseISO(instant) : instant, 'yyyy-MM-dd');
+}
+
+/** The ISO timestamp at which the calendar date `date` starts in the local time zone. */
+export function getDayStartTimestamp(date: string): string {
+  return parseISO(date).toISOString();
+}
+
+export function addCalendarDays(date: string, dayCount: number): string {
+  return toCalendarDate(addDays(parseISO(date), dayCount));
+}
+
+export function addCalendarMonths(date: string, monthCount: number): string {
+  return toCalendarDate(addMonths(parseISO(date), monthCount));
+}
+
+/** Negative when `endDate` is before `startDate`. */
+export function countDaysBetween(startDate: string, endDate: string): number {
+  return differenceInCalendarDays(parseISO(endDate), parseISO(startDate));
+}
+
+/** Ascending order for calendar dates, ISO timestamps and ids. Unlike `localeCompare`, it is the same on every phone. */
+export function compareStrings(first: string, second: string): number {
+  if (first === second) return 0;
+  return first < second ? -1 : 1;
+}
