@@ -51,3 +51,12 @@ export class ApiError extends Error {
     this.status = STATUS_BY_CODE[code];
   }
 }
+
+export class RateLimitError extends ApiError {
+  readonly retryAfterSec: number;
+
+  constructor(retryAfterSec: number) {
+    super('rate_limited', `Too many requests: retry in ${retryAfterSec} s`);
+    this.retryAfterSec = retryAfterSec;
+  }
+}

@@ -1,0 +1,26 @@
+import compression from 'compression';
+import express, { type Express } from 'express';
+import helmet from 'helmet';
+import { createAuthenticator } from './auth/sessions.js';
+import { createBillingRoutes } from './billing/routes.js';
+import type { Dependencies } from './Dependencies.js';
+import { createHealthRoutes } from './health/routes.js';
+import { ApiError } from './http/ApiError.js';
+import { createRequestLogger } from './http/createRequestLogger.js';
+import { createRouter } from './http/createRouter.js';
+import { handleError } from './http/handleError.js';
+
+export function createApp(dependencies: Dependencies): Express {
+  const { database, logger, getNow, trustedProxyCount } = dependencies;
+  const routes = [...createHealthRoutes(dependencies), ...createBillingRoutes(dependencies)];
+
+  return express()
+    .set('trust proxy', trustedProxyCount)
+    .disable('etag')
+    .use(createRequestLogger(logger), helmet(), compression())
+    .use(createRouter(routes, createAuthenticator(database, getNow)))
+    .use(() => {
+      throw new ApiError('not_found', 'No such endpoint');
+    })
+    .use(handleError);
+}

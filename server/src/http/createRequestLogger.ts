@@ -1,0 +1,25 @@
+import { randomUUID } from 'node:crypto';
+import type { Request, RequestHandler, Response } from 'express';
+import type { Logger } from 'pino';
+import { pinoHttp } from 'pino-http';
+import { serializeError } from '../runtime/createLogger.js';
+
+/** The route pattern stands in for the URL, whose path and query can hold coordinates and user text. */
+function describeRequest(request: Request, response: Response, { responseTime }: { responseTime: number }): object {
+  const route = request.route as { path: string } | undefined;
+  return { method: request.method, route: route?.path, status: response.statusCode, durationMs: responseTime };
+}
+
+export function createRequestLogger(logger: Logger): RequestHandler {
+  return pinoHttp<Request, Response>({
+    logger,
+    genReqId: () => randomUUID(),
+    quietReqLogger: true,
+    quietResLogger: true,
+    wrapSerializers: false,
+    serializers: { err: serializeError },
+    customSuccessObject: describeRequest,
+    customErrorObject: (request, response, _error, value: { responseTime: number }) =>
+      describeRequest(request, response, value),
+  });
+}

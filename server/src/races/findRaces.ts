@@ -1,0 +1,67 @@
+import { and, desc, sql, type SQL, type SQLWrapper } from 'drizzle-orm';
+import { runTransaction, type Database, type Queryable } from '../database/Database.js';
+import { raceColumns, toRace } from './raceRows.js';
+import type { Race } from './raceSchemas.js';
+import { races } from './tables.js';
+
+const MIN_WORD_SIMILARITY = 0.4;
+const APOSTROPHE_PATTERN = /['’‘ʼ`´]/g;
+// "%" and "_" count as word characters so that a search for them finds only names that contain them.
+const TOKEN_PATTERN = /[\p{L}\p{M}\p{N}%_]+/gu;
+// Shorter tokens and tokens with digits are too similar to unrelated ones ("10k", "100k").
+const FUZZY_TOKEN_PATTERN = /^[\p{L}\p{M}]{4,}$/u;
+
+interface RaceSelection {
+  where: SQL | undefined;
+  orderBy: SQLWrapper[];
+  limit: number;
+}
+
+export async function findRaces(database: Queryable, { where, orderBy, limit }: RaceSelection): Promise<Race[]> {
+  const rows = await database
+    .select(raceColumns)
+    .from(races)
+    .where(where)
+    .orderBy(...orderBy.map((term) => term.getSQL()))
+    .limit(limit);
+  return rows.map(toRace);
+}
+
+function buildSubstringCondition(token: string): SQL {
+  const pattern = `%${token.replace(/[%_]/g, '\\$&')}%`;
+  return sql`${races.searchText} LIKE normalize_search_text(${pattern})`;
+}
+
+function buildFuzzyCondition(token: string): SQL {
+  if (!FUZZY_TOKEN_PATTERN.test(token)) return buildSubstringCondition(token);
+  return sql`(${buildSubstringCondition(token)} OR normalize_search_text(${token}) <% ${races.searchText})`;
+}
+
+/** `orderBy` terms that put the closest match of `text` first. */
+export function buildRelevanceOrder(text: string): SQL[] {
+  return [
+    desc(sql`word_similarity(normalize_search_text(${text}), ${races.searchText})`),
+    desc(sql`similarity(normalize_search_text(${text}), normalize_search_text(${races.name}))`),
+  ];
+}
+
+/**
+ * Finds the races whose name or city contains every token of `text`, ignoring case, accents and apostrophes. If there
+ * is none, tokens may contain typos. Similarity of the whole phrase would match "tokyo marathon" to every marathon.
+ */
+export async function findRacesByText(database: Database, text: string, selection: RaceSelection): Promise<Race[]> {
+  const tokens = text.replace(APOSTROPHE_PATTERN, '').match(TOKEN_PATTERN);
+  if (!tokens) return [];
+
+  const exactCondition = and(selection.where, ...tokens.map(buildSubstringCondition));
+  const exactMatches = await findRaces(database, { ...selection, where: exactCondition });
+  if (exactMatches.length > 0) return exactMatches;
+
+  return runTransaction(database, async (transaction) => {
+    // The `<%` operator uses the trigram index, but takes its threshold only from this setting.
+    await transaction.execute(
+      sql`SELECT set_config('pg_trgm.word_similarity_threshold', ${MIN_WORD_SIMILARITY}, true)`,
+    );
+    return findRaces(transaction, { ...selection, where: and(selection.where, ...tokens.map(buildFuzzyCondition)) });
+  });
+}
