@@ -1,0 +1,17 @@
+import { existsSync } from 'node:fs';
+import path from 'node:path';
+
+const EXECUTABLE_NAMES = ['chromium', 'chromium-browser', 'google-chrome'];
+
+/** Returns `CHROMIUM_PATH`, or else the first Chromium executable on `PATH`. */
+export function findChromium(): string {
+  if (process.env.CHROMIUM_PATH) return process.env.CHROMIUM_PATH;
+
+  const directories = (process.env.PATH ?? '').split(path.delimiter);
+  const candidates = EXECUTABLE_NAMES.flatMap((name) => directories.map((directory) => path.join(directory, name)));
+  const executablePath = candidates.find((candidate) => existsSync(candidate));
+  if (executablePath === undefined) {
+    throw new Error(`None of ${EXECUTABLE_NAMES.join(', ')} is on PATH: install Chromium or set CHROMIUM_PATH`);
+  }
+  return executablePath;
+}
