@@ -1,13 +1,19 @@
-import type { ExpoConfig } from 'expo/config';
+import path from 'node:path';
+import { type ConfigContext, type ExpoConfig, getConfig } from 'expo/config';
 
-const config: ExpoConfig = {
-  name: 'Startworthy',
-  slug: 'startworthy',
-  scheme: 'startworthy',
-  userInterfaceStyle: 'automatic',
-  platforms: ['ios', 'android', 'web'],
-  web: { bundler: 'metro', output: 'single' },
-  experiments: { reactCompiler: true },
-};
+/** The development build is made from the root project. It finds this project's bundle by slug and scheme. */
+export default function createDevConfig({ projectRoot }: ConfigContext): ExpoConfig {
+  const { exp: appConfig } = getConfig(path.dirname(projectRoot), { skipPlugins: true });
 
-export default config;
+  return {
+    name: appConfig.name,
+    slug: appConfig.slug,
+    scheme: appConfig.scheme,
+    version: appConfig.version,
+    userInterfaceStyle: appConfig.userInterfaceStyle,
+    platforms: ['ios', 'android', 'web'],
+    web: { bundler: 'metro', output: 'single' },
+    experiments: { reactCompiler: appConfig.experiments?.reactCompiler },
+    extra: { hasGoogleMapsKey: appConfig.extra?.hasGoogleMapsKey },
+  };
+}

@@ -1,46 +1,49 @@
-import type { PushMessage } from '../src/services/push';
+/* eslint-disable @typescript-eslint/no-require-imports -- the phone's native modules throw on import in the browser */
+import { Platform } from 'react-native';
+
+import type * as DeviceModule from '../src/services/production/createDeviceServices';
 import type { Services } from '../src/services/Services';
+import type { DevControls } from './devControls';
 import { consoleCrashReporter } from './fakes/consoleCrashReporter';
 import { createFakeBilling } from './fakes/createFakeBilling';
 import { createFakePush } from './fakes/createFakePush';
 import { createFakeSettings, type FakeSettings } from './fakeSettings';
 import { getApiBaseUrl } from './getApiBaseUrl';
-import { createPreviewSpeechRecognizer } from './preview/createPreviewSpeechRecognizer';
-import { PreviewCourseMap } from './preview/PreviewCourseMap';
-import { previewFileSharer } from './preview/previewFileSharer';
-import { previewLocationService } from './preview/previewLocationService';
-import { previewTokenStore } from './preview/previewTokenStore';
-
-interface DevControls extends FakeSettings {
-  approvePurchase(): Promise<void>;
-  expireSeason(): Promise<void>;
-  deliverPush(message: PushMessage): void;
-}
-
-declare global {
-  interface Window {
-    startworthyDev: DevControls;
-  }
-}
+import { createPreviewServices } from './preview/createPreviewServices';
+import type * as DevMenuModule from './registerDevMenu';
 
 export function createDevServices(): Services {
   const settings = createFakeSettings();
-  const billing = createFakeBilling(settings, previewTokenStore);
+  const deviceServices = loadDeviceServices(settings);
+  const billing = createFakeBilling(settings, deviceServices.tokenStore);
   const push = createFakePush(settings);
-  window.startworthyDev = Object.assign(settings, {
-    approvePurchase: billing.approvePurchase,
-    expireSeason: billing.expireSeason,
-    deliverPush: push.deliverMessage,
-  });
-  return {
-    apiBaseUrl: getApiBaseUrl(),
-    billing,
-    push,
-    crashReporter: consoleCrashReporter,
-    tokenStore: previewTokenStore,
-    locationService: previewLocationService,
-    speechRecognizer: createPreviewSpeechRecognizer(settings),
-    fileSharer: previewFileSharer,
-    CourseMap: PreviewCourseMap,
-  };
+
+  // The controls extend `settings` itself, so that an assignment to them reaches the fakes.
+  exposeControls(
+    Object.assign(settings, {
+      approvePurchase: billing.approvePurchase,
+      expireSeason: billing.expireSeason,
+      deliverPush: push.deliverMessage,
+    }),
+  );
+
+  return { apiBaseUrl: getApiBaseUrl(), billing, push, crashReporter: consoleCrashReporter, ...deviceServices };
+}
+
+function loadDeviceServices(settings: FakeSettings): DeviceModule.DeviceServices {
+  if (Platform.OS !== 'web') {
+    const { createDeviceServices }: typeof DeviceModule = require('../src/services/production/createDeviceServices');
+    return createDeviceServices(consoleCrashReporter);
+  } else {
+    return createPreviewServices(settings);
+  }
+}
+
+function exposeControls(controls: DevControls): void {
+  if (Platform.OS !== 'web') {
+    const { registerDevMenu }: typeof DevMenuModule = require('./registerDevMenu');
+    registerDevMenu(controls).catch((error: unknown) => consoleCrashReporter.recordError(error, 'registerDevMenu'));
+  } else {
+    window.startworthyDev = controls;
+  }
 }

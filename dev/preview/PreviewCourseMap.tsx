@@ -6,7 +6,6 @@ import type { CourseMapProps } from '../../src/services/device';
 import { projectCoursePath } from './projectCoursePath';
 
 const GRID_SPACING = 24;
-const ROUTE_PADDING = 24;
 const COLORS = {
   light: { background: '#f2f4f7', grid: '#e4e6ea' },
   dark: { background: '#1c273b', grid: '#26324a' },
@@ -16,7 +15,7 @@ const COLORS = {
 export function PreviewCourseMap({ raceName, start, coursePath, color, height }: CourseMapProps): ReactElement {
   const [width, setWidth] = useState(0);
   const colors = useColorScheme() === 'dark' ? COLORS.dark : COLORS.light;
-  const points = projectCoursePath(coursePath ?? [start], { width, height, padding: ROUTE_PADDING });
+  const points = projectCoursePath(coursePath?.length ? coursePath : [start], width, height);
   const [startPoint] = points;
 
   return (

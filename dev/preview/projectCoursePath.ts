@@ -1,32 +1,14 @@
 import type { Coordinates } from '../../src/services/device';
+import { getCourseRegion } from '../../src/services/production/getCourseRegion';
 
-interface Point {
-  x: number;
-  y: number;
-}
-
-interface Frame {
-  width: number;
-  height: number;
-  padding: number;
-}
-
-/** Projects `path` (equirectangular, north up) and centres it in `frame` at the largest scale that fits. */
-export function projectCoursePath(path: Coordinates[], { width, height, padding }: Frame): Point[] {
-  const latitude = measureRange(path.map(({ lat }) => lat));
-  const longitude = measureRange(path.map(({ lon }) => lon));
-  const longitudeScale = Math.cos((latitude.centre * Math.PI) / 180);
-  const degreesPerPixel =
-    Math.max((longitude.span * longitudeScale) / (width - 2 * padding), latitude.span / (height - 2 * padding)) || 1;
+/** Projects `path` (equirectangular, north up) into `width` × `height` pixels, framed as on the phone's map. */
+export function projectCoursePath(path: Coordinates[], width: number, height: number): { x: number; y: number }[] {
+  const region = getCourseRegion(path);
+  const longitudeScale = Math.cos((region.latitude * Math.PI) / 180);
+  const degreesPerPixel = Math.max((region.longitudeDelta * longitudeScale) / width, region.latitudeDelta / height);
 
   return path.map(({ lat, lon }) => ({
-    x: width / 2 + ((lon - longitude.centre) * longitudeScale) / degreesPerPixel,
-    y: height / 2 - (lat - latitude.centre) / degreesPerPixel,
+    x: width / 2 + ((lon - region.longitude) * longitudeScale) / degreesPerPixel,
+    y: height / 2 - (lat - region.latitude) / degreesPerPixel,
   }));
-}
-
-function measureRange(values: number[]): { centre: number; span: number } {
-  const min = Math.min(...values);
-  const max = Math.max(...values);
-  return { centre: (min + max) / 2, span: max - min };
 }
