@@ -1,16 +1,12 @@
 const DECIMAL_PATTERN = /^(\d+[.,]?\d*|[.,]\d+)$/;
-const AMBIGUOUS_COMMA_PATTERN = /^[1-9]\d{0,2},\d{3}$/;
+/** "1,200" is a whole number in one locale and a decimal in another. */
+const AMBIGUOUS_COMMA_PATTERN = /^[1-9],\d{3}$/;
 const THOUSANDS_BOUNDARY_PATTERN = /\B(?=(\d{3})+$)/g;
-
-/** Whether `text`, like "1,200", is a whole number in one locale and a decimal in another. */
-export function hasAmbiguousComma(text: string): boolean {
-  return AMBIGUOUS_COMMA_PATTERN.test(text.trim());
-}
 
 /** Reads an unsigned number with a decimal point or comma. Anything else, "1,200" included, gives `null`. */
 export function parseDecimal(text: string): number | null {
   const trimmedText = text.trim();
-  if (!DECIMAL_PATTERN.test(trimmedText) || hasAmbiguousComma(trimmedText)) return null;
+  if (!DECIMAL_PATTERN.test(trimmedText) || AMBIGUOUS_COMMA_PATTERN.test(trimmedText)) return null;
   return Number(trimmedText.replace(',', '.'));
 }
 

@@ -4,9 +4,9 @@ export const SECONDS_PER_MINUTE = 60;
 export const SECONDS_PER_HOUR = 3600;
 const MINUTES_PER_HOUR = 60;
 
-// A phone's decimal pad has no colon, so a point or comma also separates the fields.
+// Athletes also write "5.30" for 5:30. Separators cannot be mixed, because "49:27.30" ends in a fraction of a second.
 const FIELD_SEPARATOR_PATTERN = /[:.,]/;
-const DURATION_PATTERN = /^\d{1,3}([:.,][0-5]\d){1,2}$/;
+const DURATION_PATTERN = /^\d{1,3}([:.,])[0-5]\d(\1[0-5]\d)?$/;
 
 function padField(value: number): string {
   return String(value).padStart(2, '0');
