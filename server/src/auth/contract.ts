@@ -4,12 +4,7 @@ import { uuidSchema } from '../http/fieldSchemas.js';
 
 const MAX_EMAIL_LENGTH = 254;
 
-const emailSchema = z
-  .string()
-  .trim()
-  .toLowerCase()
-  .max(MAX_EMAIL_LENGTH, { abort: true })
-  .check(z.email({ pattern: z.regexes.html5Email }));
+const emailSchema = z.string().trim().toLowerCase().max(MAX_EMAIL_LENGTH, { abort: true }).check(z.email());
 
 const signInResponseSchema = z
   .object({ token: z.string(), accountId: uuidSchema, email: z.string(), isOnboarded: z.boolean() })

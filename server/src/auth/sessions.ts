@@ -3,7 +3,7 @@ import { addDays } from 'date-fns/addDays';
 import { and, eq, gt, sql } from 'drizzle-orm';
 import { deletedAccountTokens } from '../account/tables.js';
 import type { Queryable } from '../database/Database.js';
-import { ApiError } from '../http/ApiError.js';
+import { AccountDeletedError, ApiError } from '../http/ApiError.js';
 import { sessions } from './tables.js';
 
 const TOKEN_BYTE_COUNT = 32;
@@ -34,7 +34,7 @@ export async function revokeSession(database: Queryable, sessionId: string): Pro
 
 async function createRejection(database: Queryable, tokenHash: string): Promise<ApiError> {
   const matchCount = await database.$count(deletedAccountTokens, eq(deletedAccountTokens.tokenHash, tokenHash));
-  if (matchCount > 0) return new ApiError('account_deleted', 'The account was deleted');
+  if (matchCount > 0) return new AccountDeletedError();
   return new ApiError('unauthorized', 'The session token is unknown, revoked or expired');
 }
 

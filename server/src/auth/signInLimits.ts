@@ -22,13 +22,16 @@ export const PRODUCTION_SIGN_IN_LIMITS = {
 type LimitName = keyof typeof PRODUCTION_SIGN_IN_LIMITS;
 export type SignInLimits = Record<LimitName, RateLimit>;
 
-/** The returned function counts a request under the key `<name>:<subjectHash>` and throws beyond the limit. */
-export function createRateLimiter(
-  database: Database,
-  limits: SignInLimits,
-): (name: LimitName, subjectHash: string) => Promise<void> {
-  return async (name, subjectHash) => {
-    const limiter = new RateLimiterPostgres({
+interface RateLimiter {
+  /** Counts a request and throws `RateLimitError` beyond the limit. */
+  consume(name: LimitName, subjectHash: string): Promise<void>;
+  refund(name: LimitName, subjectHash: string): Promise<void>;
+}
+
+/** Counters are rows of `rate_limits` with the key `<name>:<subjectHash>`, so all processes share them. */
+export function createRateLimiter(database: Database, limits: SignInLimits): RateLimiter {
+  function createCounter(name: LimitName): RateLimiterPostgres {
+    return new RateLimiterPostgres({
       storeClient: database.$client,
       tableName: getTableName(rateLimits),
       tableCreated: true,
@@ -37,10 +40,18 @@ export function createRateLimiter(
       points: limits[name].requestCount,
       duration: limits[name].windowSec,
     });
-    try {
-      await limiter.consume(subjectHash);
-    } catch (error) {
-      throw error instanceof RateLimiterRes ? new RateLimitError(Math.ceil(error.msBeforeNext / 1000)) : error;
-    }
+  }
+
+  return {
+    async consume(name, subjectHash) {
+      try {
+        await createCounter(name).consume(subjectHash);
+      } catch (error) {
+        throw error instanceof RateLimiterRes ? new RateLimitError(Math.ceil(error.msBeforeNext / 1000)) : error;
+      }
+    },
+    async refund(name, subjectHash) {
+      await createCounter(name).reward(subjectHash);
+    },
   };
 }

@@ -60,3 +60,9 @@ export class RateLimitError extends ApiError {
     this.retryAfterSec = retryAfterSec;
   }
 }
+
+export class AccountDeletedError extends ApiError {
+  constructor() {
+    super('account_deleted', 'The account was deleted');
+  }
+}

@@ -1,7 +1,7 @@
 import type { NextFunction, Request, Response } from 'express';
 import pg from 'pg';
 import { isConnectionError } from '../database/isConnectionError.js';
-import { ApiError, RateLimitError } from './ApiError.js';
+import { AccountDeletedError, ApiError, RateLimitError } from './ApiError.js';
 
 const FOREIGN_KEY_VIOLATION = '23503';
 
@@ -20,7 +20,7 @@ function toApiError(error: unknown): ApiError {
   if (status === 413) return new ApiError('payload_too_large', 'Request body exceeds 1 MB');
   if (status < 500) return new ApiError('invalid_request', 'Malformed URL or JSON body');
 
-  if (isMissingAccountError(error)) return new ApiError('account_deleted', 'The account was deleted');
+  if (isMissingAccountError(error)) return new AccountDeletedError();
   if (isConnectionError(error)) return new ApiError('service_unavailable', 'The database is unavailable');
   return new ApiError('internal_error', 'Internal server error');
 }

@@ -69,7 +69,6 @@ const syncResponseSchema = z
   .meta({ id: 'SyncResponse' });
 
 export type SyncRecord = z.infer<typeof syncRecordSchema>;
-export type SyncRequest = z.infer<typeof syncRequestSchema>;
 export type SyncResponse = z.infer<typeof syncResponseSchema>;
 
 export const syncEndpoints = {

@@ -1,0 +1,35 @@
+import { createSmtpMailer } from './auth/createSmtpMailer.js';
+import { generateRandomCode } from './auth/signInCodes.js';
+import { PRODUCTION_SIGN_IN_LIMITS } from './auth/signInLimits.js';
+import { rejectingReceiptVerifier } from './billing/ReceiptVerifier.js';
+import { createApp } from './createApp.js';
+import { prepareDatabase } from './database/prepareDatabase.js';
+import type { Dependencies } from './Dependencies.js';
+import { createLogger } from './runtime/createLogger.js';
+import { parseEnvironment, serverEnvironmentSchema } from './runtime/environment.js';
+import { runMain } from './runtime/runCommand.js';
+import { startServer } from './runtime/startServer.js';
+
+await runMain(async () => {
+  const environment = parseEnvironment(serverEnvironmentSchema);
+  const logger = createLogger(environment.LOG_LEVEL);
+
+  // Node's default handler prints the error's message, which can contain query parameters.
+  process.on('uncaughtException', (error) => {
+    logger.fatal({ err: error }, 'Uncaught exception');
+    process.exit(1);
+  });
+
+  const dependencies: Dependencies = {
+    database: await prepareDatabase(environment.DATABASE_URL, logger),
+    logger,
+    getNow: () => new Date(),
+    mailer: createSmtpMailer({ url: environment.SMTP_URL, from: environment.MAIL_FROM }),
+    generateCode: generateRandomCode,
+    authSecret: environment.AUTH_SECRET,
+    signInLimits: PRODUCTION_SIGN_IN_LIMITS,
+    trustedProxyCount: environment.TRUSTED_PROXY_COUNT,
+    receiptVerifier: rejectingReceiptVerifier,
+  };
+  await startServer(createApp(dependencies), environment.PORT, dependencies);
+});

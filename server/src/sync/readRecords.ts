@@ -1,0 +1,54 @@
+import { and, eq, gt, inArray } from 'drizzle-orm';
+import type { Queryable } from '../database/Database.js';
+import type { SyncRecord, SyncResponse } from './contract.js';
+import { syncRecords } from './tables.js';
+
+const MAX_BATCH_RECORD_COUNT = 500;
+const MAX_BATCH_BYTE_COUNT = 512 * 1024;
+
+function toSyncRecord({ type, id, updatedAt, data }: typeof syncRecords.$inferSelect): SyncRecord {
+  // `data` was validated against `type` when it was stored.
+  return { type, id, updatedAt: updatedAt.toISOString(), data: data ?? undefined } as SyncRecord;
+}
+
+/** Returns at least the stored records that have the type and id of one of `keys`. */
+export async function readRecords(
+  database: Queryable,
+  accountId: string,
+  keys: Pick<SyncRecord, 'type' | 'id'>[],
+): Promise<SyncRecord[]> {
+  const types = [...new Set(keys.map((key) => key.type))];
+  const ids = keys.map((key) => key.id);
+  const rows = await database
+    .select()
+    .from(syncRecords)
+    .where(and(eq(syncRecords.accountId, accountId), inArray(syncRecords.type, types), inArray(syncRecords.id, ids)));
+  return rows.map(toSyncRecord);
+}
+
+export async function hasCompletedOnboarding(database: Queryable, accountId: string): Promise<boolean> {
+  const [record] = await readRecords(database, accountId, [{ type: 'athlete', id: accountId }]);
+  return record?.type === 'athlete' && record.data?.isOnboarded === true;
+}
+
+/** The next batch of records whose version is above `afterVersion`, oldest change first. */
+export async function readChanges(database: Queryable, accountId: string, afterVersion: number): Promise<SyncResponse> {
+  const rows = await database
+    .select()
+    .from(syncRecords)
+    .where(and(eq(syncRecords.accountId, accountId), gt(syncRecords.version, afterVersion)))
+    .orderBy(syncRecords.version)
+    .limit(MAX_BATCH_RECORD_COUNT + 1);
+
+  const records: SyncRecord[] = [];
+  let lastVersion = afterVersion;
+  let byteCount = 0;
+  for (const row of rows.slice(0, MAX_BATCH_RECORD_COUNT)) {
+    const record = toSyncRecord(row);
+    byteCount += Buffer.byteLength(JSON.stringify(record));
+    if (byteCount > MAX_BATCH_BYTE_COUNT) break;
+    records.push(record);
+    lastVersion = row.version;
+  }
+  return { cursor: String(lastVersion), records, hasMore: records.length < rows.length };
+}

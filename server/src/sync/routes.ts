@@ -1,0 +1,29 @@
+import { saveTimeZone } from '../account/accounts.js';
+import { runTransaction } from '../database/Database.js';
+import type { Dependencies } from '../Dependencies.js';
+import { ApiError } from '../http/ApiError.js';
+import { createRoute, type Route } from '../http/createRoute.js';
+import { syncEndpoints, type SyncRecord } from './contract.js';
+import { readChanges } from './readRecords.js';
+import { storeRecords } from './storeRecords.js';
+
+function assertOwnAthlete(records: SyncRecord[], accountId: string): void {
+  const index = records.findIndex((record) => record.type === 'athlete' && record.id !== accountId);
+  if (index >= 0) throw new ApiError('invalid_request', `body.records.${index}.id: Expected the id of the account`);
+}
+
+export function createSyncRoutes({ database, getNow }: Dependencies): Route[] {
+  return [
+    createRoute(syncEndpoints.syncRecords, async ({ session: { accountId }, body }) => {
+      assertOwnAthlete(body.records, accountId);
+      await saveTimeZone(database, accountId, body.timeZone);
+      const issuedVersion = await runTransaction(database, (transaction) =>
+        storeRecords(transaction, accountId, body.records, getNow()),
+      );
+
+      // A cursor that was never issued comes from before the restore of a backup, and would hide new changes.
+      const cursorVersion = Number(body.cursor ?? 0);
+      return readChanges(database, accountId, cursorVersion <= issuedVersion ? cursorVersion : 0);
+    }),
+  ];
+}
