@@ -1,0 +1,27 @@
+import { router } from 'expo-router';
+import type { ReactElement, ReactNode } from 'react';
+import { XStack } from 'tamagui';
+
+import { IconButton } from './IconButton';
+
+/** Goes back, or to the first screen when a link opened this one. */
+export function goBack(): void {
+  if (router.canGoBack()) router.back();
+  else router.replace('/');
+}
+
+interface BackBarProps {
+  /** IconButtons at the end of the bar. */
+  actions?: ReactNode;
+  onBack?: () => void;
+}
+
+/** The `header` of a pushed Screen. Its ScreenHeader scrolls with the content. */
+export function BackBar({ actions, onBack = goBack }: BackBarProps): ReactElement {
+  return (
+    <XStack paddingHorizontal="sm" paddingVertical="xs" justifyContent="space-between">
+      <IconButton icon="arrow-left" label="Back" onPress={onBack} />
+      <XStack>{actions}</XStack>
+    </XStack>
+  );
+}

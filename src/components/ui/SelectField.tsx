@@ -1,0 +1,58 @@
+import { Picker } from '@react-native-picker/picker';
+import type { ReactElement } from 'react';
+import { YStack } from 'tamagui';
+
+import { fontFamilies, size, space, textStyles } from '../../theme/tokens';
+import { usePalette } from '../../theme/usePalette';
+import type { Option } from './SegmentedControl';
+import { Text } from './Text';
+
+const IOS_WHEEL_HEIGHT = 132;
+
+interface SelectFieldProps<Value extends string> {
+  label: string;
+  options: readonly Option<Value>[];
+  value: Value;
+  onChange: (value: Value) => void;
+}
+
+/** The platform's picker: a wheel on iOS and a dialog on Android. */
+export function SelectField<Value extends string>(props: SelectFieldProps<Value>): ReactElement {
+  const { label, options, value, onChange } = props;
+  const palette = usePalette();
+  const textStyle = { color: palette.text, fontFamily: fontFamilies.body, fontSize: textStyles.body.fontSize };
+  return (
+    <YStack gap="xs">
+      <Text variant="captionStrong" aria-hidden>
+        {label}
+      </Text>
+      <YStack
+        paddingHorizontal="sm"
+        borderRadius="md"
+        borderWidth={1}
+        borderColor="input-border"
+        backgroundColor="surface"
+      >
+        <Picker
+          accessibilityLabel={label}
+          prompt={label}
+          selectedValue={value}
+          onValueChange={(selectedValue) => onChange(selectedValue)}
+          dropdownIconColor={palette.text}
+          style={{
+            ...textStyle,
+            minHeight: size.control,
+            paddingHorizontal: space.xs,
+            borderWidth: 0,
+            backgroundColor: palette.surface,
+          }}
+          itemStyle={{ ...textStyle, height: IOS_WHEEL_HEIGHT }}
+        >
+          {options.map((option) => (
+            <Picker.Item key={option.value} {...option} />
+          ))}
+        </Picker>
+      </YStack>
+    </YStack>
+  );
+}

@@ -1,0 +1,70 @@
+import { Sheet } from '@tamagui/sheet';
+import { type ReactElement, type ReactNode, use, useEffect } from 'react';
+import { XStack, YStack } from 'tamagui';
+
+import { SheetControlsContext } from './BottomSheet';
+import { Button } from './Button';
+import { IconButton } from './IconButton';
+import { Text } from './Text';
+
+interface SheetContentProps {
+  title: string;
+  description?: string;
+  /** Buttons, laid out in a row that stays above the keyboard. Give each `flex={1}`. */
+  footer?: ReactNode;
+  /** Makes the sheet ask before it is dismissed. */
+  hasUnsavedChanges?: boolean;
+  /** True for ListRows, which bring their own gutter. */
+  isFullWidth?: boolean;
+  children?: ReactNode;
+}
+
+export function SheetContent(props: SheetContentProps): ReactElement {
+  const { title, description, footer, hasUnsavedChanges = false, isFullWidth = false, children } = props;
+  const controls = use(SheetControlsContext);
+  if (controls === null) throw new Error('SheetContent must be rendered inside BottomSheet');
+  const { requestClose, setHasUnsavedChanges, discardPrompt } = controls;
+
+  useEffect(() => setHasUnsavedChanges(hasUnsavedChanges), [hasUnsavedChanges, setHasUnsavedChanges]);
+
+  return (
+    <>
+      <YStack alignSelf="center" width={36} height={4} marginTop="sm" borderRadius="full" backgroundColor="divider" />
+      <XStack paddingLeft="gutter" paddingRight="sm" alignItems="center">
+        <Text variant="subtitle" role="heading" aria-level={2} flex={1}>
+          {title}
+        </Text>
+        <IconButton icon="x" label="Close" color="text-secondary" onPress={requestClose} />
+      </XStack>
+      <Sheet.ScrollView flexShrink={1} keyboardShouldPersistTaps="handled" tabIndex={0}>
+        {description !== undefined && (
+          <Text color="text-secondary" paddingHorizontal="gutter" paddingBottom="sm">
+            {description}
+          </Text>
+        )}
+        {children && (
+          <YStack paddingHorizontal={isFullWidth ? 0 : 'gutter'} paddingVertical="sm" gap={isFullWidth ? 0 : 'lg'}>
+            {children}
+          </YStack>
+        )}
+      </Sheet.ScrollView>
+      {discardPrompt ? (
+        <YStack paddingHorizontal="gutter" paddingVertical="md" gap="sm" borderTopWidth={1} borderColor="divider">
+          <Text variant="bodyStrong" role="alert">
+            Discard your changes?
+          </Text>
+          <XStack gap="md">
+            <Button label="Keep editing" variant="soft" flex={1} onPress={discardPrompt.onKeepEditing} />
+            <Button label="Discard" variant="danger" flex={1} onPress={discardPrompt.onDiscard} />
+          </XStack>
+        </YStack>
+      ) : (
+        footer && (
+          <XStack paddingHorizontal="gutter" paddingVertical="md" gap="md">
+            {footer}
+          </XStack>
+        )
+      )}
+    </>
+  );
+}

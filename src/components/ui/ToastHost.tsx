@@ -1,0 +1,61 @@
+import { Toast, type ToastItemRenderProps } from '@tamagui/toast';
+import type { ReactElement } from 'react';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { Theme, XStack } from 'tamagui';
+
+import type { ToastData } from '../../hooks/feedback';
+import { size, space } from '../../theme/tokens';
+import { Icon } from './Icon';
+import { Text } from './Text';
+import { Touchable } from './Touchable';
+
+function ToastCard({ toast, index, handleClose }: ToastItemRenderProps): ReactElement {
+  const { message, action } = toast.data as ToastData;
+  return (
+    <Toast.Item toast={toast} index={index}>
+      <Theme name="summary">
+        <XStack
+          minHeight={size.control}
+          paddingHorizontal="lg"
+          gap="md"
+          alignItems="center"
+          borderRadius="md"
+          borderWidth={1}
+          borderColor="divider"
+          backgroundColor="surface"
+        >
+          {toast.type === 'error' ? <Icon name="alert-circle" color="danger" /> : <Icon name="check" color="accent" />}
+          <Text variant="captionStrong" flex={1} paddingVertical="md">
+            {message}
+          </Text>
+          {action && (
+            <Touchable
+              aria-label={action.label}
+              onPress={() => {
+                handleClose();
+                action.onPress();
+              }}
+            >
+              <Text variant="bodyStrong" color="accent">
+                {action.label}
+              </Text>
+            </Touchable>
+          )}
+        </XStack>
+      </Theme>
+    </Toast.Item>
+  );
+}
+
+/** Shows the newest toast above the tab bar or a screen's footer. */
+export function ToastHost(): ReactElement {
+  const insets = useSafeAreaInsets();
+  const offset = { bottom: insets.bottom + size.tabBar + space.gutter, left: space.gutter, right: space.gutter };
+  return (
+    <Toast position="bottom-center" visibleToasts={1}>
+      <Toast.Viewport offset={offset}>
+        <Toast.List renderItem={(props) => <ToastCard {...props} />} />
+      </Toast.Viewport>
+    </Toast>
+  );
+}
