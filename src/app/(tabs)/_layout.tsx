@@ -1,0 +1,14 @@
+import { Tabs } from 'expo-router/js-tabs';
+import type { ReactElement } from 'react';
+
+import { TabBar, TABS } from '../../components/shell/TabBar';
+
+export default function TabLayout(): ReactElement {
+  return (
+    <Tabs backBehavior="history" screenOptions={{ headerShown: false }} tabBar={(props) => <TabBar {...props} />}>
+      {TABS.map(({ routeName, label }) => (
+        <Tabs.Screen key={routeName} name={routeName} options={{ title: label }} />
+      ))}
+    </Tabs>
+  );
+}
