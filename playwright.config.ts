@@ -1,0 +1,64 @@
+import { execSync } from 'node:child_process';
+import { defineConfig } from '@playwright/test';
+
+import { API_PORT, API_URL, APP_PORT, APP_URL } from './e2e/support/addresses';
+import { getDevDatabaseUrl, replaceDatabaseName } from './server/dev/localDatabase';
+
+const SERVER_START_TIMEOUT_MS = 300_000;
+
+function findChromium(): string {
+  return process.env.CHROMIUM_PATH ?? execSync('command -v chromium || command -v chromium-browser').toString().trim();
+}
+
+export default defineConfig({
+  fullyParallel: true,
+  workers: 2,
+  timeout: 90_000,
+  expect: { timeout: 15_000 },
+  forbidOnly: Boolean(process.env.CI),
+  reporter: 'list',
+  globalSetup: './e2e/support/buildBundle.ts',
+  use: {
+    baseURL: APP_URL,
+    viewport: { width: 390, height: 844 },
+    locale: 'en-IE',
+    timezoneId: 'Europe/London',
+    actionTimeout: 20_000,
+    screenshot: 'only-on-failure',
+    launchOptions: { executablePath: findChromium() },
+  },
+  projects: [
+    { name: 'flows', testDir: 'e2e/flows' },
+    {
+      name: 'screenshots',
+      testDir: 'e2e/screenshots',
+      timeout: 300_000,
+      use: { contextOptions: { reducedMotion: 'reduce' } },
+    },
+  ],
+  webServer: [
+    {
+      command: 'npm run dev --prefix server',
+      url: `${API_URL}/health`,
+      env: {
+        PORT: API_PORT,
+        DATABASE_URL: replaceDatabaseName(getDevDatabaseUrl(), `startworthy_e2e_${API_PORT}_test`),
+      },
+      reuseExistingServer: !process.env.CI,
+      timeout: SERVER_START_TIMEOUT_MS,
+    },
+    {
+      command: `expo start dev --web --port ${APP_PORT}`,
+      url: `${APP_URL}/status`,
+      env: {
+        EXPO_PUBLIC_API_PORT: API_PORT,
+        EXPO_OFFLINE: '1',
+        EXPO_NO_TELEMETRY: '1',
+        EXPO_UNSTABLE_HEADLESS: '1',
+        BROWSER: 'none',
+      },
+      reuseExistingServer: !process.env.CI,
+      timeout: SERVER_START_TIMEOUT_MS,
+    },
+  ],
+});
