@@ -3,7 +3,7 @@ import { readFileSync, statSync } from 'node:fs';
 import path from 'node:path';
 import { z } from 'zod';
 
-import { createTemporaryDirectory, PROJECT_ROOT, runExpo, SAMPLE_API_URL } from './expoCli';
+import { createTemporaryDirectory, PROJECT_ROOT, runExpo } from './expoCli';
 
 const BYTES_PER_MB = 1_000_000;
 const MAX_BUNDLE_SIZE_MB = 9;
@@ -35,7 +35,6 @@ console.log('Exporting the production iOS and Android bundles');
 runExpo(
   ['export', '--platform', 'ios', '--platform', 'android', '--source-maps', '--output-dir', outputDirectory],
   PROJECT_ROOT,
-  { EXPO_PUBLIC_API_URL: SAMPLE_API_URL },
 );
 
 const { fileMetadata } = metadataSchema.parse(readJson(path.join(outputDirectory, 'metadata.json')));

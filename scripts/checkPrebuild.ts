@@ -2,7 +2,7 @@ import assert from 'node:assert/strict';
 import { cpSync, readFileSync, symlinkSync, writeFileSync } from 'node:fs';
 import path from 'node:path';
 
-import { createTemporaryDirectory, PROJECT_ROOT, runExpo, SAMPLE_API_URL } from './expoCli';
+import { createTemporaryDirectory, PROJECT_ROOT, runExpo } from './expoCli';
 
 /** Everything that a release build's native configuration may depend on. `dev/` is not in the list. */
 const COPIED_PATHS = ['package.json', 'app.config.ts', 'firebase.config.js', 'react-native.config.js', 'assets'];
@@ -20,7 +20,7 @@ const EXPECTED_PURPOSE_STRINGS = {
 
 const PRODUCTION_VARIABLES = {
   EAS_BUILD_PROFILE: 'production',
-  EXPO_PUBLIC_API_URL: SAMPLE_API_URL,
+  EXPO_PUBLIC_API_URL: 'https://api.example.com',
   GOOGLE_MAPS_ANDROID_API_KEY: 'sample-maps-key',
   GOOGLE_SERVICES_JSON: 'google-services.json',
   GOOGLE_SERVICE_INFO_PLIST: 'GoogleService-Info.plist',

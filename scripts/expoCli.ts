@@ -4,11 +4,10 @@ import { tmpdir } from 'node:os';
 import path from 'node:path';
 
 export const PROJECT_ROOT = path.resolve(__dirname, '..');
-export const SAMPLE_API_URL = 'https://api.example.com';
 
-/** Runs the Expo CLI offline and returns its output. On failure, the error's message contains its stderr. */
-export function runExpo(args: string[], projectDirectory: string, variables: Record<string, string>): string {
-  return execFileSync(process.execPath, [require.resolve('expo/bin/cli'), ...args], {
+/** Runs the Expo CLI offline. On failure, the error's message contains its stderr. */
+export function runExpo(args: string[], projectDirectory: string, variables: Record<string, string> = {}): void {
+  execFileSync(process.execPath, [require.resolve('expo/bin/cli'), ...args], {
     cwd: projectDirectory,
     env: { ...process.env, CI: '1', EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1', EXPO_NO_DOTENV: '1', ...variables },
     encoding: 'utf8',
