@@ -1,4 +1,5 @@
 import type { Logger } from 'pino';
+import type { PushSender } from './alerts/PushSender.js';
 import type { Mailer } from './auth/Mailer.js';
 import type { SignInLimits } from './auth/signInLimits.js';
 import type { ReceiptVerifier } from './billing/ReceiptVerifier.js';
@@ -17,4 +18,5 @@ export interface Dependencies {
   /** The number of reverse proxies whose `X-Forwarded-For` entries are trusted. */
   trustedProxyCount: number;
   receiptVerifier: ReceiptVerifier;
+  pushSender: PushSender;
 }

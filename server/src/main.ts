@@ -1,7 +1,9 @@
+import { unboundPushSender } from './alerts/PushSender.js';
 import { createSmtpMailer } from './auth/createSmtpMailer.js';
 import { generateRandomCode } from './auth/signInCodes.js';
 import { PRODUCTION_SIGN_IN_LIMITS } from './auth/signInLimits.js';
 import { rejectingReceiptVerifier } from './billing/ReceiptVerifier.js';
+import { generateEditions } from './catalog/generateEditions.js';
 import { createApp } from './createApp.js';
 import { prepareDatabase } from './database/prepareDatabase.js';
 import type { Dependencies } from './Dependencies.js';
@@ -30,6 +32,8 @@ await runMain(async () => {
     signInLimits: PRODUCTION_SIGN_IN_LIMITS,
     trustedProxyCount: environment.TRUSTED_PROXY_COUNT,
     receiptVerifier: rejectingReceiptVerifier,
+    pushSender: unboundPushSender,
   };
+  await generateEditions(dependencies.database, dependencies.getNow());
   await startServer(createApp(dependencies), environment.PORT, dependencies);
 });

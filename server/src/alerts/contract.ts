@@ -49,6 +49,11 @@ const alertUsageSchema = z
 
 const alertParamsSchema = z.object({ id: uuidSchema });
 
+export type Alert = z.infer<typeof alertSchema>;
+export type AlertCriteria = Pick<Alert, keyof typeof criteriaShape>;
+export type AlertMatch = z.infer<typeof alertMatchSchema>;
+export type AlertUsage = z.infer<typeof alertUsageSchema>;
+
 export const alertEndpoints = {
   listAlerts: {
     method: 'get',

@@ -1,3 +1,4 @@
+import { releaseHeldMatches } from '../alerts/releaseHeldMatches.js';
 import type { Dependencies } from '../Dependencies.js';
 import { ApiError } from '../http/ApiError.js';
 import { createRoute, type Route } from '../http/createRoute.js';
@@ -15,6 +16,7 @@ export function createBillingRoutes({ database, receiptVerifier, getNow }: Depen
       if (!purchase) throw new ApiError('receipt_rejected', 'The receipt could not be verified');
 
       await savePurchase(database, session.accountId, purchase);
+      await releaseHeldMatches(database, session.accountId, getNow());
       return getEntitlement(database, session.accountId, getNow());
     }),
   ];

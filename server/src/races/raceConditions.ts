@@ -1,11 +1,11 @@
-import { and, between, eq, gt, gte, lte, or, sql, type SQL } from 'drizzle-orm';
-import type { Coordinates, DistanceBand, Sport, SurfaceKind } from './raceSchemas.js';
+import { and, between, eq, gt, gte, lte, or, sql, type SQL, type SQLWrapper } from 'drizzle-orm';
+import { distanceBandSchema, type Coordinates, type DistanceBand, type Sport, type SurfaceKind } from './raceSchemas.js';
 import { races } from './tables.js';
 
 const EARTH_RADIUS_KM = 6371;
 const RADIANS_PER_DEGREE = Math.PI / 180;
 
-const DISTANCE_BANDS: Record<DistanceBand, { sport: Sport; aboveKm: number; upToKm?: number }> = {
+export const DISTANCE_BANDS: Record<DistanceBand, { sport: Sport; aboveKm: number; upToKm?: number }> = {
   '5k': { sport: 'run', aboveKm: 0, upToKm: 7.5 },
   '10k': { sport: 'run', aboveKm: 7.5, upToKm: 15 },
   half: { sport: 'run', aboveKm: 15, upToKm: 30 },
@@ -18,10 +18,12 @@ const DISTANCE_BANDS: Record<DistanceBand, { sport: Sport; aboveKm: number; upTo
 };
 
 // Ties resolve in the order trail, gravel, road.
-const mainSurface = sql`CASE
+export const mainSurface = sql`CASE
   WHEN ${races.trail} >= greatest(${races.gravel}, ${races.road}) THEN 'trail'
   WHEN ${races.gravel} >= ${races.road} THEN 'gravel'
   ELSE 'road' END`;
+
+type SqlCoordinates = Record<keyof Coordinates, number | SQLWrapper>;
 
 export interface RaceFilter {
   sport?: Sport;
@@ -44,11 +46,16 @@ function buildBandCondition(band: DistanceBand): SQL | undefined {
   );
 }
 
-/** The haversine distance in km from `origin` to a race. */
-export function buildTravelDistance(origin: Coordinates): SQL<number> {
+export const distanceBand = sql`CASE ${sql.join(
+  distanceBandSchema.options.map((band) => sql`WHEN ${buildBandCondition(band)} THEN ${band}`),
+  sql` `,
+)} END`;
+
+/** The haversine distance in km from `origin` to `destination`, by default the current row of `races`. */
+export function buildTravelDistance(origin: SqlCoordinates, destination: SqlCoordinates = races): SQL<number> {
   return sql<number>`${2 * EARTH_RADIUS_KM} * asin(least(1, sqrt(
-    sind((${races.lat} - ${origin.lat}) / 2) ^ 2
-    + cosd(${origin.lat}) * cosd(${races.lat}) * sind((${races.lon} - ${origin.lon}) / 2) ^ 2)))`;
+    sind((${destination.lat} - ${origin.lat}) / 2) ^ 2
+    + cosd(${origin.lat}) * cosd(${destination.lat}) * sind((${destination.lon} - ${origin.lon}) / 2) ^ 2)))`;
 }
 
 /** The smallest box around a circle, which lets the location index discard most races. */

@@ -2,6 +2,7 @@ import { once } from 'node:events';
 import { createServer, type RequestListener } from 'node:http';
 import type { AddressInfo } from 'node:net';
 import { createCleanupJob } from '../auth/createCleanupJob.js';
+import { createCatalogJobs } from '../catalog/createCatalogJobs.js';
 import { closeDatabase } from '../database/Database.js';
 import type { Dependencies } from '../Dependencies.js';
 import { startPeriodicJob } from './startPeriodicJob.js';
@@ -17,7 +18,7 @@ export async function startServer(app: RequestListener, port: number, dependenci
   const server = createServer(app).listen(port);
   await once(server, 'listening');
 
-  const jobs = [createCleanupJob(dependencies)];
+  const jobs = [createCleanupJob(dependencies), ...createCatalogJobs(dependencies)];
   const jobStoppers = jobs.map((job) => startPeriodicJob(job, logger));
 
   async function shutDown(): Promise<void> {

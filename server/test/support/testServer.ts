@@ -5,6 +5,7 @@ import { afterAll, afterEach, beforeEach } from 'vitest';
 import { devReceiptVerifier } from '../../dev/devReceiptVerifier.js';
 import { DEV_SIGN_IN_LIMITS } from '../../dev/devSignInLimits.js';
 import { upsertAccount } from '../../src/account/accounts.js';
+import { unboundPushSender } from '../../src/alerts/PushSender.js';
 import { createSession } from '../../src/auth/sessions.js';
 import { generateRandomCode } from '../../src/auth/signInCodes.js';
 import { createApp } from '../../src/createApp.js';
@@ -37,6 +38,7 @@ export async function setUpTestServer({ keepsRows = false, ...overrides } = {}) 
     signInLimits: DEV_SIGN_IN_LIMITS,
     trustedProxyCount: 0,
     receiptVerifier: devReceiptVerifier,
+    pushSender: unboundPushSender,
     ...overrides,
   };
 
