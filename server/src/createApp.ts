@@ -2,9 +2,11 @@ import compression from 'compression';
 import express, { type Express } from 'express';
 import helmet from 'helmet';
 import { createAccountRoutes } from './account/routes.js';
+import { createAlertRoutes } from './alerts/routes.js';
 import { createAuthRoutes } from './auth/routes.js';
 import { createAuthenticator } from './auth/sessions.js';
 import { createBillingRoutes } from './billing/routes.js';
+import { createChatRoutes } from './chat/routes.js';
 import type { Dependencies } from './Dependencies.js';
 import { createDisputeRoutes } from './disputes/routes.js';
 import { createHealthRoutes } from './health/routes.js';
@@ -22,6 +24,8 @@ export function createApp(dependencies: Dependencies): Express {
     ...createAuthRoutes(dependencies),
     ...createRaceRoutes(dependencies),
     ...createSyncRoutes(dependencies),
+    ...createChatRoutes(dependencies),
+    ...createAlertRoutes(dependencies),
     ...createDisputeRoutes(dependencies),
     ...createAccountRoutes(dependencies),
     ...createBillingRoutes(dependencies),
