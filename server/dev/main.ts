@@ -9,6 +9,7 @@ import { createLogger } from '../src/runtime/createLogger.js';
 import { parseEnvironment, portSchema } from '../src/runtime/environment.js';
 import { runMain } from '../src/runtime/runCommand.js';
 import { startServer } from '../src/runtime/startServer.js';
+import { createDevMailer } from './createDevMailer.js';
 import { openDevDatabase } from './devDatabase.js';
 import { devReceiptVerifier } from './devReceiptVerifier.js';
 import { DEV_SIGN_IN_LIMITS } from './devSignInLimits.js';
@@ -28,11 +29,7 @@ await runMain(async () => {
     database,
     logger,
     getNow: () => new Date(),
-    mailer: {
-      async sendSignInCode(email, code) {
-        console.log(`Sign-in code for ${email}: ${code}`);
-      },
-    },
+    mailer: createDevMailer(database),
     generateCode: (email) => (email.endsWith('@example.com') ? TEST_LOGIN_CODE : generateRandomCode()),
     authSecret: 'dev-secret',
     signInLimits: DEV_SIGN_IN_LIMITS,
