@@ -7,6 +7,7 @@ import { roundCoordinates } from '../src/lib/search/searchFilters';
 import { CITY_NAME_GROUPS, COUNTRY_ALIASES } from './cityAliases';
 
 const MIN_POPULATION = 15_000;
+const DISTRICT_FEATURE_CODE = 'PPLX';
 const OUTPUT_PATH = 'src/data/cities.json';
 const UMLAUT_SPELLINGS: Record<string, string> = { ä: 'ae', ö: 'oe', ü: 'ue' };
 
@@ -14,6 +15,7 @@ interface SourceCity {
   name: string;
   country: string;
   adminCode: string;
+  featureCode: string;
   population: number;
   loc: { coordinates: [lon: number, lat: number] };
 }
@@ -39,12 +41,18 @@ function buildSearchKey(city: SourceCity): string {
   return `|${[...new Set(spellings)].join('|')}|`;
 }
 
-function buildArea({ country, adminCode }: SourceCity): { name: string; searchKey: string } {
-  const names = [regionNameByCode.get(`${country}.${adminCode}`), countryNames.of(country)];
-  const name = [...new Set(names)].filter(Boolean).join(', ');
-  // Only in the United States is the GeoNames region code the one that people write.
-  const codes = [country, country === 'US' ? adminCode : '', COUNTRY_ALIASES[country] ?? ''];
-  return { name, searchKey: ` ${normalizeName([name, ...codes].join(' '))}` };
+/** The abbreviation that people write for a region: "ME" for Maine, "NSW" for New South Wales. */
+function getRegionAbbreviation({ country, adminCode }: SourceCity, regionName: string): string {
+  if (country === 'US') return adminCode;
+  return regionName.match(/\b[A-Z]/g)?.join('') ?? '';
+}
+
+function buildArea(city: SourceCity): { name: string; searchKey: string } {
+  const { country, adminCode } = city;
+  const regionName = regionNameByCode.get(`${country}.${adminCode}`) ?? '';
+  const name = [...new Set([regionName, countryNames.of(country)])].filter(Boolean).join(', ');
+  const searchWords = [name, getRegionAbbreviation(city, regionName), country, COUNTRY_ALIASES[country] ?? ''];
+  return { name, searchKey: ` ${normalizeName(searchWords.join(' '))}` };
 }
 
 function generateCityList(): void {
@@ -58,7 +66,7 @@ function generateCityList(): void {
     const area = areas.get(name) ?? { index: areas.size, searchKey };
     areas.set(name, area);
     const { lat, lon } = roundCoordinates({ lat: city.loc.coordinates[1], lon: city.loc.coordinates[0] });
-    return `${lat},${lon},${area.index}`;
+    return `${lat},${lon},${area.index}${city.featureCode === DISTRICT_FEATURE_CODE ? ',d' : ''}`;
   });
 
   const columns = {

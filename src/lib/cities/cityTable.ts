@@ -17,7 +17,7 @@ interface CityTable {
   names: string[];
   /** Each normalized spelling between bars: "|koln|koeln|cologne|". */
   searchKeys: string[];
-  /** "lat,lon,areaIndex". */
+  /** "lat,lon,areaIndex", followed by ",d" for a district of a city. */
   locations: string[];
   areaNames: string[];
   /** The normalized words of an area's names and codes, each after a space. */
@@ -37,10 +37,15 @@ export function getCityTable(): CityTable {
   return cityTable;
 }
 
-export function getCityLocation(cityIndex: number): Coordinates & { areaIndex: number } {
+export function getCityLocation(cityIndex: number): Coordinates & { areaIndex: number; isDistrict: boolean } {
   const fields = getCityTable().locations[cityIndex]?.split(',');
   if (!fields) throw new Error(`Invalid cityIndex: expected a row of the city table, received ${cityIndex}`);
-  return { lat: Number(fields[0]), lon: Number(fields[1]), areaIndex: Number(fields[2]) };
+  return {
+    lat: Number(fields[0]),
+    lon: Number(fields[1]),
+    areaIndex: Number(fields[2]),
+    isDistrict: fields[3] === 'd',
+  };
 }
 
 export function getCity(cityIndex: number): City {
