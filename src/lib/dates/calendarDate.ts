@@ -1,4 +1,8 @@
-import { addDays, addMonths, differenceInCalendarDays, lightFormat, parseISO } from 'date-fns';
+import { addDays } from 'date-fns/addDays';
+import { addMonths } from 'date-fns/addMonths';
+import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
+import { lightFormat } from 'date-fns/lightFormat';
+import { parseISO } from 'date-fns/parseISO';
 
 // A calendar date is a 'YYYY-MM-DD' string, so `<` and `>` compare dates. `new Date(string)` would read it as UTC
 // midnight, which is the previous day west of UTC; `parseISO` reads it as local midnight.

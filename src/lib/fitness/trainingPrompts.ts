@@ -1,12 +1,11 @@
 import type { FitnessNumberData } from '../../api/schema.generated';
 import { countDaysBetween } from '../dates/calendarDate';
 import { getLastCompletedWeekStart, getWeekEnd, listCompletedWeekStarts } from '../dates/weeks';
-import { MAX_FRESH_AGE_DAYS } from '../prediction/modelParameters';
 import type { FitnessProfile } from './summarizeFitness';
 
 /** A week before the range widens, which leaves time to act on the prompt. */
 const MIN_CONFIRMATION_AGE_DAYS = 7;
-const MAX_RECENT_WEEK_AGE_DAYS = MAX_FRESH_AGE_DAYS;
+const MAX_RECENT_WEEK_AGE_DAYS = 14;
 
 /** The last completed weeks, oldest first. `distanceKm` is undefined for a week without an entry. */
 export function listRecentWeeks(
