@@ -1,14 +1,10 @@
-import { execSync } from 'node:child_process';
 import { defineConfig } from '@playwright/test';
 
 import { API_PORT, API_URL, APP_PORT, APP_URL } from './e2e/support/addresses';
+import { findChromium } from './scripts/findChromium';
 import { getDevDatabaseUrl, replaceDatabaseName } from './server/dev/localDatabase';
 
 const SERVER_START_TIMEOUT_MS = 300_000;
-
-function findChromium(): string {
-  return process.env.CHROMIUM_PATH ?? execSync('command -v chromium || command -v chromium-browser').toString().trim();
-}
 
 export default defineConfig({
   fullyParallel: true,

@@ -60,11 +60,31 @@ function createSummaryPalette(navy: string): Palette {
   };
 }
 
+/** Out-of-date content loses its colour but keeps its contrast. */
+function createGreyedPalette(palette: Palette): Palette {
+  const grey = palette['text-secondary'];
+  return {
+    ...palette,
+    background: palette.inset,
+    text: grey,
+    accent: grey,
+    success: grey,
+    warning: grey,
+    danger: grey,
+    'accent-tint': palette.inset,
+    'success-tint': palette.inset,
+    'warning-tint': palette.inset,
+    'danger-tint': palette.inset,
+  };
+}
+
 export const palettes = {
   light,
   dark,
   light_summary: createSummaryPalette('#16233b'),
   dark_summary: createSummaryPalette('#1b2c4e'),
+  light_greyed: createGreyedPalette(light),
+  dark_greyed: createGreyedPalette(dark),
 } satisfies Record<string, Palette>;
 
 export type Tone = 'neutral' | 'accent' | 'success' | 'warning' | 'danger';

@@ -1,12 +1,17 @@
 import { createAnimations } from '@tamagui/animations-reanimated';
 import { createFont, createTamagui, type GenericFont } from 'tamagui';
 
-import { palettes } from './palettes';
+import { type Palette, palettes } from './palettes';
 import { ANIMATION_DURATION_MS, fontFamilies, radius, size, space, textStyles } from './tokens';
 
 function createFontFamily(family: string): GenericFont {
   return createFont({ family, size: { base: textStyles.body.fontSize } });
 }
+
+// Tamagui's Text reads its default colour from the key `color`.
+const themes = Object.fromEntries(
+  Object.entries(palettes).map(([name, palette]) => [name, { ...palette, color: palette.text }]),
+) as Record<keyof typeof palettes, Palette & { color: string }>;
 
 export const tamaguiConfig = createTamagui({
   animations: createAnimations({ quick: { type: 'timing', duration: ANIMATION_DURATION_MS } }),
@@ -15,13 +20,7 @@ export const tamaguiConfig = createTamagui({
     body: createFontFamily(fontFamilies.body),
     strong: createFontFamily(fontFamilies.strong),
   },
-  themes: {
-    // Tamagui's Text reads its default colour from the key `color`.
-    light: { ...palettes.light, color: palettes.light.text },
-    dark: { ...palettes.dark, color: palettes.dark.text },
-    light_summary: { ...palettes.light_summary, color: palettes.light_summary.text },
-    dark_summary: { ...palettes.dark_summary, color: palettes.dark_summary.text },
-  },
+  themes,
   tokens: { space, radius, size: { ...space, ...size }, zIndex: {}, color: {} },
   settings: { styleCompat: 'react-native', defaultPosition: 'relative', defaultFont: 'body', disableSSR: true },
 });

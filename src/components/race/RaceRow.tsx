@@ -1,0 +1,97 @@
+import type { ReactElement } from 'react';
+import { XStack, YStack } from 'tamagui';
+
+import type { Race } from '../../api/schema.generated';
+import { useUnitSystem } from '../../hooks/useAthlete';
+import { useOpenRace } from '../../hooks/useRaceDetail';
+import { useToday } from '../../hooks/useToday';
+import { formatRaceDate, formatShortRaceDate } from '../../lib/dates/formatDate';
+import { FIT_LABELS, getFitLevel, getRowWarning, LIMITER_LABELS } from '../../lib/prediction/predictionLabels';
+import type { Prediction } from '../../lib/prediction/predictRace';
+import { formatDurationRange } from '../../lib/units/duration';
+import { formatDistance, formatElevation, formatWholeDistance } from '../../lib/units/quantity';
+import { Badge, type BadgeProps } from '../ui/Badge';
+import { Text } from '../ui/Text';
+import { Touchable } from '../ui/Touchable';
+import { FitRing } from './FitRing';
+
+interface RaceRowProps {
+  race: Race;
+  prediction: Prediction | undefined;
+  /** Without it the row names the city. */
+  travelKm?: number;
+  /** The state of the race for this athlete, such as "Registered". It replaces the limiter, never a warning. */
+  badge?: BadgeProps;
+}
+
+function listBadges(prediction: Prediction | undefined, stateBadge: BadgeProps | undefined): BadgeProps[] {
+  const stateBadges = stateBadge ? [stateBadge] : [];
+  if (!prediction) return stateBadges;
+
+  const warning = getRowWarning(prediction);
+  if (warning)
+    return [...stateBadges, { label: warning.label, tone: warning.kind === 'cutoff' ? 'danger' : 'warning' }];
+  return [stateBadge ?? { label: LIMITER_LABELS[prediction.limiter] }];
+}
+
+export function RaceRow({ race, prediction, travelKm, badge }: RaceRowProps): ReactElement {
+  const unitSystem = useUnitSystem();
+  const today = useToday();
+  const openRace = useOpenRace();
+
+  const distance = formatDistance(race.distanceKm, unitSystem);
+  const gain = formatElevation(race.gainM, unitSystem);
+  const location = travelKm === undefined ? race.city : `${formatWholeDistance(travelKm, unitSystem)} away`;
+  const range = prediction ? formatDurationRange(prediction) : 'Add numbers to predict';
+  const badges = listBadges(prediction, badge);
+  const facts = [formatShortRaceDate(race, today), distance, `↑ ${gain}`, location];
+  const spokenFacts = [
+    race.name,
+    prediction && `fit ${prediction.fitScore}, ${FIT_LABELS[getFitLevel(prediction.fitScore)]}`,
+    formatRaceDate(race, today),
+    distance,
+    `${gain} of gain`,
+    location,
+    range,
+    ...badges.map(({ label }) => label),
+  ];
+
+  return (
+    <Touchable aria-label={spokenFacts.filter(Boolean).join(', ')} onPress={() => openRace(race)}>
+      <XStack
+        paddingHorizontal="gutter"
+        paddingVertical="md"
+        gap={14}
+        alignItems="center"
+        borderTopWidth={1}
+        borderColor="divider"
+        backgroundColor="background"
+      >
+        <FitRing score={prediction?.fitScore} />
+        <YStack flex={1} gap="xxs">
+          <Text variant="heading" numberOfLines={2}>
+            {race.name}
+          </Text>
+          <Text variant="caption" color="text-secondary">
+            {facts
+              .filter(Boolean)
+              .map((fact) => fact?.replaceAll(' ', '\u00a0'))
+              .join(' · ')}
+          </Text>
+          <XStack flexWrap="wrap" alignItems="center" gap="xs">
+            <Text
+              variant={prediction ? 'captionStrong' : 'caption'}
+              color={prediction ? 'text' : 'text-secondary'}
+              flexGrow={1}
+            >
+              {range}
+            </Text>
+            {badges.map((badgeProps) => (
+              <Badge key={badgeProps.label} {...badgeProps} />
+            ))}
+          </XStack>
+        </YStack>
+      </XStack>
+    </Touchable>
+  );
+}
