@@ -1,0 +1,47 @@
+import type { ReactElement } from 'react';
+import { type Control, useWatch } from 'react-hook-form';
+
+import { useUnitSystem } from '../../hooks/useAthlete';
+import { FINISH_TIME_FIELD } from '../../lib/forms/timeFields';
+import { describeRangePosition, isImplausiblyFast } from '../../lib/results/describeResult';
+import type { TrackedRaceView } from '../../lib/tracking/trackedRaceView';
+import { formatDurationRange, SECONDS_PER_HOUR } from '../../lib/units/duration';
+import { formatPaceOrSpeed } from '../../lib/units/pace';
+import { FormTextField } from '../ui/FormTextField';
+import type { ResultFormValues } from './resultFormValues';
+
+interface FinishTimeFieldProps {
+  control: Control<ResultFormValues>;
+  view: TrackedRaceView;
+}
+
+/** The masked finish time, with a line below it that says how the typed time was read. */
+export function FinishTimeField({ control, view }: FinishTimeFieldProps): ReactElement {
+  const unitSystem = useUnitSystem();
+  const text = useWatch({ control, name: 'finishTime' });
+  const finishSec = FINISH_TIME_FIELD.parse(text).value;
+  const range = view.result?.range ?? view.prediction;
+
+  function getHint(): string {
+    if (finishSec === undefined) return range ? `Predicted ${formatDurationRange(range)}` : 'Like 50:30 or 3:45:00';
+    if (finishSec < SECONDS_PER_HOUR && isImplausiblyFast(view.race, finishSec)) {
+      return `That reads as minutes and seconds. For hours, type ${text}:00`;
+    }
+    const pace = formatPaceOrSpeed(view.race, finishSec, unitSystem);
+    return range ? `${pace} · ${describeRangePosition(finishSec, range)}` : pace;
+  }
+
+  return (
+    <FormTextField
+      control={control}
+      name="finishTime"
+      rules={{ validate: (value, { outcome }) => outcome !== 'finished' || FINISH_TIME_FIELD.parse(value).error }}
+      label="Finish time"
+      placeholder="h:mm:ss"
+      hint={getHint()}
+      mask={FINISH_TIME_FIELD.mask}
+      keyboardType={FINISH_TIME_FIELD.keyboardType}
+      isNumeral
+    />
+  );
+}

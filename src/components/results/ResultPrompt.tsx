@@ -1,0 +1,49 @@
+import type { ReactElement } from 'react';
+import { XStack, YStack } from 'tamagui';
+
+import { useToday } from '../../hooks/useToday';
+import { countDaysBetween } from '../../lib/dates/calendarDate';
+import { formatDaysAgo } from '../../lib/dates/formatDate';
+import type { TrackedRaceView } from '../../lib/tracking/trackedRaceView';
+import { formatDurationRange } from '../../lib/units/duration';
+import { Button } from '../ui/Button';
+import { Card } from '../ui/Card';
+import { IconTile } from '../ui/IconTile';
+import { Text } from '../ui/Text';
+
+interface ResultPromptProps {
+  view: TrackedRaceView;
+  title: string;
+  onLogResult: (view: TrackedRaceView) => void;
+}
+
+export function ResultPrompt({ view, title, onLogResult }: ResultPromptProps): ReactElement {
+  const { race, prediction } = view;
+  const dayCount = countDaysBetween(race.date, useToday());
+  const timing = dayCount === 0 ? 'It’s race day' : `Race day was ${formatDaysAgo(dayCount)}`;
+  return (
+    <Card>
+      <XStack gap="md">
+        <IconTile icon="flag" tone="success" />
+        <YStack flex={1}>
+          <Text variant="heading">{title}</Text>
+          <Text variant="caption" color="text-secondary">
+            {prediction ? `${timing}. We predicted ${formatDurationRange(prediction)}.` : `${timing}.`}
+          </Text>
+        </YStack>
+      </XStack>
+      <LogResultButton view={view} onLogResult={onLogResult} />
+    </Card>
+  );
+}
+
+export function LogResultButton({ view, onLogResult }: Omit<ResultPromptProps, 'title'>): ReactElement {
+  return (
+    <Button
+      label="Log result"
+      accessibilityLabel={`Log result for ${view.race.name}`}
+      variant="soft"
+      onPress={() => onLogResult(view)}
+    />
+  );
+}
