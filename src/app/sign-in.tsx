@@ -1,0 +1,50 @@
+import { router } from 'expo-router';
+import type { ReactElement } from 'react';
+import { useForm } from 'react-hook-form';
+import { YStack } from 'tamagui';
+
+import { requestSignInCode } from '../api/endpoints';
+import { RequestErrorBanner } from '../components/account/RequestErrorBanner';
+import { BackBar } from '../components/ui/BackBar';
+import { Button } from '../components/ui/Button';
+import { FormTextField } from '../components/ui/FormTextField';
+import { Screen } from '../components/ui/Screen';
+import { ScreenHeader } from '../components/ui/ScreenHeader';
+import { useAsyncAction } from '../hooks/useAsyncAction';
+import { parseEmail } from '../lib/forms/textFields';
+
+export default function SignInRoute(): ReactElement {
+  const { control, handleSubmit } = useForm({ defaultValues: { email: '' } });
+  const codeRequest = useAsyncAction('requestCode', async (email: string) => {
+    await requestSignInCode(email);
+    router.navigate({ pathname: '/verify', params: { email } });
+  });
+  const submit = handleSubmit(({ email }) => {
+    const { value } = parseEmail(email);
+    if (value !== undefined) codeRequest.run(value);
+  });
+
+  return (
+    <Screen header={<BackBar />} footer={<Button label="Send code" isBusy={codeRequest.isPending} onPress={submit} />}>
+      <ScreenHeader overline="Sign in" title="What’s your email?" isBelowBackBar />
+      <YStack padding="gutter" gap="lg">
+        <FormTextField
+          control={control}
+          name="email"
+          rules={{ validate: (text) => parseEmail(text).error, onChange: codeRequest.clearError }}
+          label="Email"
+          placeholder="you@example.com"
+          hint="We’ll send you a 6-digit code, so there’s no password. New here? The same code creates your account."
+          autoFocus
+          inputMode="email"
+          autoComplete="email"
+          autoCapitalize="none"
+          autoCorrect={false}
+          returnKeyType="send"
+          onSubmitEditing={() => submit()}
+        />
+        {codeRequest.error && <RequestErrorBanner error={codeRequest.error} />}
+      </YStack>
+    </Screen>
+  );
+}

@@ -1,0 +1,60 @@
+import { router } from 'expo-router';
+import type { ReactElement } from 'react';
+import { YStack } from 'tamagui';
+
+import { ApiRequestError, type RequestErrorCode } from '../../api/ApiRequestError';
+import { useCodeEntry } from '../../hooks/useCodeEntry';
+import { formatDuration } from '../../lib/units/duration';
+import { BackBar } from '../ui/BackBar';
+import { Button } from '../ui/Button';
+import { Screen } from '../ui/Screen';
+import { ScreenHeader } from '../ui/ScreenHeader';
+import { Text } from '../ui/Text';
+import { CodeField } from './CodeField';
+import { RequestErrorBanner } from './RequestErrorBanner';
+
+const CODE_ERRORS: Partial<Record<RequestErrorCode, string>> = {
+  code_invalid: 'That code isn’t right. Check the newest email and try again.',
+  code_expired: 'That code has expired. Send a new one to carry on.',
+  code_attempts_exceeded: 'Too many wrong tries, so that code no longer works. Send a new one.',
+};
+
+export function CodeScreen({ email }: { email: string }): ReactElement {
+  const entry = useCodeEntry(email);
+  const { verifyError, resendError, resendDelaySec } = entry;
+  const codeError = verifyError instanceof ApiRequestError ? CODE_ERRORS[verifyError.code] : undefined;
+
+  return (
+    <Screen header={<BackBar />}>
+      <ScreenHeader overline="Sign in" title="Check your email" isBelowBackBar />
+      <YStack padding="gutter" gap="lg">
+        <Text color="text-secondary">
+          We sent a 6-digit code to <Text variant="bodyStrong">{email}</Text>
+        </Text>
+        <CodeField
+          code={entry.code}
+          onChangeText={entry.changeText}
+          error={codeError}
+          hint={entry.isVerifying ? 'Signing you in…' : 'It works for 10 minutes. Not there? Look in your spam folder.'}
+        />
+        {verifyError && !codeError && !resendError && (
+          <RequestErrorBanner
+            error={verifyError}
+            actions={[{ label: 'Try again', onPress: entry.retryVerification }]}
+          />
+        )}
+        {resendError && <RequestErrorBanner error={resendError} />}
+        <YStack gap="xs">
+          <Button
+            label={resendDelaySec > 0 ? `Send a new code in ${formatDuration(resendDelaySec)}` : 'Send a new code'}
+            variant={entry.needsNewCode ? 'primary' : 'soft'}
+            isDisabled={resendDelaySec > 0 || entry.isVerifying}
+            isBusy={entry.isResending}
+            onPress={entry.resendCode}
+          />
+          <Button label="Change address" variant="ghost" onPress={() => router.dismissTo('/sign-in')} />
+        </YStack>
+      </YStack>
+    </Screen>
+  );
+}

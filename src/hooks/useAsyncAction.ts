@@ -1,0 +1,46 @@
+import { useMutation } from '@tanstack/react-query';
+import { useRef } from 'react';
+
+import { ApiRequestError } from '../api/ApiRequestError';
+import { useServices } from '../services/ServicesContext';
+
+interface AsyncAction<Input> {
+  /** Ignored while a call is pending, so that a double tap has one effect. */
+  run: (input: Input) => void;
+  isPending: boolean;
+  error: Error | null;
+  clearError: () => void;
+}
+
+/** Tracks one call of `action` at a time. A failure that is not a refused request is reported as `operation`. */
+export function useAsyncAction<Input = void>(
+  operation: string,
+  action: (input: Input) => Promise<void>,
+): AsyncAction<Input> {
+  const { crashReporter } = useServices();
+  const isRunningRef = useRef(false);
+  const { mutate, isPending, error, reset } = useMutation({
+    mutationFn: action,
+    // The default mode would pause offline instead of failing.
+    networkMode: 'always',
+    gcTime: 0,
+    onError: (failure) => {
+      if (!(failure instanceof ApiRequestError)) crashReporter.recordError(failure, operation);
+    },
+    onSettled: () => {
+      isRunningRef.current = false;
+    },
+  });
+
+  function run(input: Input): void {
+    if (isRunningRef.current) return;
+    isRunningRef.current = true;
+    mutate(input);
+  }
+
+  function clearError(): void {
+    if (error) reset();
+  }
+
+  return { run, isPending, error, clearError };
+}
