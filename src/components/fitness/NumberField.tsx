@@ -1,0 +1,31 @@
+import type { ReactElement } from 'react';
+
+import type { NumberForm } from '../../hooks/useNumberForm';
+import type { InputField } from '../../lib/forms/InputField';
+import { FormTextField } from '../ui/FormTextField';
+
+interface NumberFieldProps {
+  form: NumberForm;
+  input: { name: string; field: InputField };
+  label: string;
+  hint?: string;
+  placeholder?: string;
+}
+
+export function NumberField({ form, input: { name, field }, ...textProps }: NumberFieldProps): ReactElement {
+  return (
+    <FormTextField
+      control={form.control}
+      name={name}
+      // Typing in one field can settle the error of another, such as that of an empty form.
+      rules={{ deps: Object.keys(form.texts) }}
+      unit={field.unit || undefined}
+      keyboardType={field.keyboardType}
+      mask={field.mask}
+      returnKeyType="done"
+      selectTextOnFocus
+      isNumeral
+      {...textProps}
+    />
+  );
+}
