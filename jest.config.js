@@ -12,9 +12,16 @@ const TRANSFORMED_PACKAGES = [
   'standard-navigation',
 ];
 
+// Starts the dev server once per run. Set TEST_API_URL to use a dev server that is already running.
+const SERVER_SETUP = {
+  globalSetup: '<rootDir>/test/support/globalSetup.ts',
+  globalTeardown: '<rootDir>/test/support/globalTeardown.ts',
+};
+
 function createPhoneProject(platform) {
   const caller = { name: 'metro', bundler: 'metro', platform };
   return {
+    ...SERVER_SETUP,
     displayName: platform,
     preset: `jest-expo/${platform}`,
     roots: ['<rootDir>/src', '<rootDir>/dev', '<rootDir>/test'],
@@ -46,6 +53,12 @@ module.exports = {
       displayName: 'unit',
       roots: ['<rootDir>/src', '<rootDir>/scripts'],
       testMatch: ['<rootDir>/(src/lib|src/theme|scripts)/**/*.test.ts'],
+    },
+    {
+      ...SERVER_SETUP,
+      displayName: 'data',
+      roots: ['<rootDir>/src', '<rootDir>/test'],
+      testMatch: ['<rootDir>/(test/data|src/storage)/**/*.test.ts'],
     },
     createPhoneProject('ios'),
     createPhoneProject('android'),
