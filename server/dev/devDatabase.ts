@@ -1,5 +1,6 @@
 import pg from 'pg';
 import type { Logger } from 'pino';
+
 import type { Database } from '../src/database/Database.js';
 import { describeDatabaseAddress } from '../src/database/describeDatabaseAddress.js';
 import { prepareDatabase } from '../src/database/prepareDatabase.js';

@@ -1,6 +1,7 @@
 import cors from 'cors';
 import express from 'express';
 import { z } from 'zod';
+
 import { generateRandomCode } from '../src/auth/signInCodes.js';
 import { generateEditions } from '../src/catalog/generateEditions.js';
 import { createApp } from '../src/createApp.js';

@@ -1,6 +1,7 @@
 import { writeFile } from 'node:fs/promises';
 import { OpenApiGeneratorV31, OpenAPIRegistry, type RouteConfig } from '@asteasolutions/zod-to-openapi';
 import type { z } from 'zod';
+
 import { apiEndpoints } from '../src/http/apiEndpoints.js';
 import { apiErrorSchema } from '../src/http/ApiError.js';
 import type { Endpoint } from '../src/http/Endpoint.js';

@@ -1,4 +1,5 @@
 import type { Logger } from 'pino';
+
 import type { PushSender } from './alerts/PushSender.js';
 import type { Mailer } from './auth/Mailer.js';
 import type { SignInLimits } from './auth/signInLimits.js';

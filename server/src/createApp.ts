@@ -1,6 +1,7 @@
 import compression from 'compression';
 import express, { type Express } from 'express';
 import helmet from 'helmet';
+
 import { createAccountRoutes } from './account/routes.js';
 import { createAlertRoutes } from './alerts/routes.js';
 import { createAuthRoutes } from './auth/routes.js';

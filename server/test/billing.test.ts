@@ -1,4 +1,5 @@
 import { describe, expect, it } from 'vitest';
+
 import { rejectingReceiptVerifier } from '../src/billing/ReceiptVerifier.js';
 import { createClient, setUpTestServer } from './support/testServer.js';
 

@@ -1,5 +1,6 @@
 import supertest from 'supertest';
 import { describe, expect, it } from 'vitest';
+
 import { createDevMailer } from '../dev/createDevMailer.js';
 import { loadFixtureRaces } from '../dev/fixtureRaces.js';
 import { seedTestLogin } from '../dev/seed/seedTestLogin.js';

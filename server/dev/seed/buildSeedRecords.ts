@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { addSeconds } from 'date-fns';
+
 import type { Race } from '../../src/races/raceSchemas.js';
 import type { SyncRecord } from '../../src/sync/contract.js';
 import { buildPastRaceRecords, buildUpcomingRaceRecord } from './buildRaceRecords.js';

@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto';
+
 import type { Race } from '../../src/races/raceSchemas.js';
 import { fitnessNumberKindSchema } from '../../src/sync/athleteSchemas.js';
 import type { SyncRecord } from '../../src/sync/contract.js';

@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { addDays, addMonths } from 'date-fns';
 import { and, gt, inArray } from 'drizzle-orm';
+
 import { accounts } from '../../src/account/tables.js';
 import { savePurchase } from '../../src/billing/entitlements.js';
 import { runTransaction, type Database, type Queryable } from '../../src/database/Database.js';

@@ -1,4 +1,5 @@
 import { and, eq, ne } from 'drizzle-orm';
+
 import type { Queryable } from '../database/Database.js';
 import { accounts } from './tables.js';
 

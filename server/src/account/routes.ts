@@ -1,4 +1,5 @@
 import { eq, like } from 'drizzle-orm';
+
 import { hashWithSecret } from '../auth/signInCodes.js';
 import { rateLimits, sessions, signInCodes } from '../auth/tables.js';
 import { runTransaction, type Queryable } from '../database/Database.js';

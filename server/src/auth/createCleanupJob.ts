@@ -1,4 +1,5 @@
 import { lt } from 'drizzle-orm';
+
 import { deletedAccountTokens } from '../account/tables.js';
 import type { Dependencies } from '../Dependencies.js';
 import type { PeriodicJob } from '../runtime/startPeriodicJob.js';

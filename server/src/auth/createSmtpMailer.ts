@@ -1,4 +1,5 @@
 import { createTransport } from 'nodemailer';
+
 import { buildSignInMessage } from './buildSignInMessage.js';
 import type { Mailer } from './Mailer.js';
 

@@ -1,6 +1,7 @@
 import { createHash, randomBytes } from 'node:crypto';
 import { addDays } from 'date-fns/addDays';
 import { and, eq, gt, sql } from 'drizzle-orm';
+
 import { deletedAccountTokens } from '../account/tables.js';
 import type { Queryable } from '../database/Database.js';
 import { AccountDeletedError, ApiError } from '../http/ApiError.js';

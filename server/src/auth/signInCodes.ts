@@ -1,6 +1,7 @@
 import { createHmac, randomInt } from 'node:crypto';
 import { addMinutes } from 'date-fns/addMinutes';
 import { eq } from 'drizzle-orm';
+
 import type { Queryable } from '../database/Database.js';
 import { ApiError } from '../http/ApiError.js';
 import { signInCodes } from './tables.js';

@@ -1,5 +1,6 @@
 import { getTableName } from 'drizzle-orm';
 import { RateLimiterPostgres, RateLimiterRes } from 'rate-limiter-flexible';
+
 import type { Database } from '../database/Database.js';
 import { RateLimitError } from '../http/ApiError.js';
 import { rateLimits } from './tables.js';

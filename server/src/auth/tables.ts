@@ -1,4 +1,5 @@
 import { bigint, index, integer, pgTable, text, timestamp, uuid, varchar } from 'drizzle-orm/pg-core';
+
 import { accounts } from '../account/tables.js';
 
 export const signInCodes = pgTable('sign_in_codes', {

@@ -1,4 +1,5 @@
 import { eq, max } from 'drizzle-orm';
+
 import type { Queryable } from '../database/Database.js';
 import { ApiError } from '../http/ApiError.js';
 import type { Entitlement } from './contract.js';

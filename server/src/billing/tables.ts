@@ -1,4 +1,5 @@
 import { index, pgTable, text, timestamp, uuid } from 'drizzle-orm/pg-core';
+
 import { accounts } from '../account/tables.js';
 
 export const purchases = pgTable(

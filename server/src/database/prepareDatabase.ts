@@ -1,4 +1,5 @@
 import type { Logger } from 'pino';
+
 import { closeDatabase, openDatabase, type Database } from './Database.js';
 import { describeDatabaseAddress } from './describeDatabaseAddress.js';
 import { migrateDatabase } from './migrateDatabase.js';

@@ -1,4 +1,5 @@
 import { z } from 'zod';
+
 import type { Endpoints } from '../http/Endpoint.js';
 import { createTextSchema, idSchema, MAX_NOTE_LENGTH, timestampSchema, uuidSchema } from '../http/fieldSchemas.js';
 

@@ -1,4 +1,5 @@
 import { and, desc, eq, isNull } from 'drizzle-orm';
+
 import type { Queryable } from '../database/Database.js';
 import type { Dispute, DisputeRequest } from './contract.js';
 import { disputes } from './tables.js';

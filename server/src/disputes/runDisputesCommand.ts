@@ -1,5 +1,6 @@
 import { parseArgs } from 'node:util';
 import { z } from 'zod';
+
 import type { Queryable } from '../database/Database.js';
 import { MAX_NOTE_LENGTH } from '../http/fieldSchemas.js';
 import { listDisputeRows, resolveDispute, type DisputeRow } from './disputes.js';

@@ -1,4 +1,5 @@
 import { integer, json, pgTable, primaryKey, text, timestamp, uuid } from 'drizzle-orm/pg-core';
+
 import { accounts } from '../account/tables.js';
 import type { Dispute } from './contract.js';
 

@@ -1,4 +1,5 @@
 import { sql } from 'drizzle-orm';
+
 import type { Dependencies } from '../Dependencies.js';
 import { createRoute, type Route } from '../http/createRoute.js';
 import { healthEndpoints } from './contract.js';

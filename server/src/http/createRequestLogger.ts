@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 import type { Request, RequestHandler, Response } from 'express';
 import type { Logger } from 'pino';
 import { pinoHttp } from 'pino-http';
+
 import { serializeError } from '../runtime/createLogger.js';
 
 /** The route pattern stands in for the URL, whose path and query can hold coordinates and user text. */

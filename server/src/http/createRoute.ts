@@ -1,5 +1,6 @@
 import type { Request } from 'express';
 import type { z } from 'zod';
+
 import type { Session } from '../auth/sessions.js';
 import { ApiError } from './ApiError.js';
 import type { Endpoint } from './Endpoint.js';
@@ -13,7 +14,9 @@ type HandlerInput<E extends Endpoint> = { [Part in RequestPart & keyof E]: z.out
   clientIp: string;
 };
 
-type HandlerOutput<E extends Endpoint> = E extends { response: infer Schema } ? z.output<Schema> : void;
+type HandlerResult<E extends Endpoint> = E extends { response: infer Schema }
+  ? Promise<z.output<Schema>>
+  : Promise<void>;
 
 export interface Route {
   endpoint: Endpoint;
@@ -32,7 +35,7 @@ function parseRequestPart(endpoint: Endpoint, request: Request, part: RequestPar
 /** Binds `handler` to `endpoint`. The handler receives validated input and returns the response body. */
 export function createRoute<E extends Endpoint>(
   endpoint: E,
-  handler: (input: HandlerInput<E>) => Promise<HandlerOutput<E>>,
+  handler: (input: HandlerInput<E>) => HandlerResult<E>,
 ): Route {
   return {
     endpoint,

@@ -1,5 +1,6 @@
 import { promisify } from 'node:util';
 import { json, Router } from 'express';
+
 import type { Session } from '../auth/sessions.js';
 import type { Route } from './createRoute.js';
 

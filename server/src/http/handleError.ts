@@ -1,5 +1,6 @@
 import type { NextFunction, Request, Response } from 'express';
 import pg from 'pg';
+
 import { isConnectionError } from '../database/isConnectionError.js';
 import { AccountDeletedError, ApiError, RateLimitError } from './ApiError.js';
 

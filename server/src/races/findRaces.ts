@@ -1,4 +1,5 @@
 import { and, desc, sql, type SQL, type SQLWrapper } from 'drizzle-orm';
+
 import { runTransaction, type Database, type Queryable } from '../database/Database.js';
 import { raceColumns, toRace } from './raceRows.js';
 import type { Race } from './raceSchemas.js';

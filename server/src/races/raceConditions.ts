@@ -1,5 +1,12 @@
 import { and, between, eq, gt, gte, lte, or, sql, type SQL, type SQLWrapper } from 'drizzle-orm';
-import { distanceBandSchema, type Coordinates, type DistanceBand, type Sport, type SurfaceKind } from './raceSchemas.js';
+
+import {
+  distanceBandSchema,
+  type Coordinates,
+  type DistanceBand,
+  type Sport,
+  type SurfaceKind,
+} from './raceSchemas.js';
 import { races } from './tables.js';
 
 const EARTH_RADIUS_KM = 6371;

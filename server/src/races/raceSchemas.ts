@@ -1,4 +1,5 @@
 import { z } from 'zod';
+
 import { dateSchema, idSchema, latitudeSchema, longitudeSchema } from '../http/fieldSchemas.js';
 
 export const MAX_COURSE_PATH_LENGTH = 500;

@@ -1,4 +1,5 @@
 import { inArray } from 'drizzle-orm';
+
 import type { Database } from '../database/Database.js';
 import type { Dependencies } from '../Dependencies.js';
 import { ApiError } from '../http/ApiError.js';

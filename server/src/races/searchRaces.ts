@@ -1,4 +1,5 @@
 import { subHours } from 'date-fns/subHours';
+
 import type { Database } from '../database/Database.js';
 import type { SearchQuery, SearchResponse } from './contract.js';
 import { findRaces, findRacesByText } from './findRaces.js';

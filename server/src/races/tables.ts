@@ -1,5 +1,6 @@
 import { sql } from 'drizzle-orm';
 import { boolean, date, doublePrecision, index, jsonb, pgTable, text } from 'drizzle-orm/pg-core';
+
 import type { Coordinates, Sport } from './raceSchemas.js';
 
 export const races = pgTable(

@@ -1,5 +1,6 @@
 import { DrizzleQueryError } from 'drizzle-orm';
 import type { Logger } from 'pino';
+
 import { closeDatabase, type Database } from '../database/Database.js';
 import { prepareDatabase } from '../database/prepareDatabase.js';
 import { createLogger } from './createLogger.js';

@@ -1,6 +1,7 @@
 import { once } from 'node:events';
 import { createServer, type RequestListener } from 'node:http';
 import type { AddressInfo } from 'node:net';
+
 import { createCleanupJob } from '../auth/createCleanupJob.js';
 import { createCatalogJobs } from '../catalog/createCatalogJobs.js';
 import { closeDatabase } from '../database/Database.js';

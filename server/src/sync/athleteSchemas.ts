@@ -1,4 +1,5 @@
 import { z } from 'zod';
+
 import { dateSchema, idSchema, latitudeSchema, longitudeSchema, timestampSchema } from '../http/fieldSchemas.js';
 import { sportSchema } from '../races/raceSchemas.js';
 

@@ -1,4 +1,5 @@
 import { z } from 'zod';
+
 import { proposedActionSchema } from '../chat/contract.js';
 import type { Endpoints } from '../http/Endpoint.js';
 import { idSchema, MAX_NOTE_LENGTH, timestampSchema, timeZoneSchema } from '../http/fieldSchemas.js';

@@ -1,4 +1,5 @@
 import { addMinutes } from 'date-fns/addMinutes';
+
 import type { SyncRecord } from './contract.js';
 
 const MAX_CLOCK_SKEW_MINUTES = 5;

@@ -1,4 +1,5 @@
 import { and, eq, gt, inArray } from 'drizzle-orm';
+
 import type { Queryable } from '../database/Database.js';
 import type { SyncRecord, SyncResponse } from './contract.js';
 import { syncRecords } from './tables.js';

@@ -1,4 +1,5 @@
 import { eq, sql } from 'drizzle-orm';
+
 import { accounts } from '../account/tables.js';
 import type { Queryable } from '../database/Database.js';
 import { AccountDeletedError } from '../http/ApiError.js';

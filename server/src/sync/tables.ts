@@ -1,4 +1,5 @@
 import { bigint, json, pgTable, primaryKey, text, timestamp, uniqueIndex, uuid } from 'drizzle-orm/pg-core';
+
 import { accounts } from '../account/tables.js';
 import type { SyncRecord } from './contract.js';
 

@@ -1,4 +1,5 @@
 import { z } from 'zod';
+
 import { dateSchema, idSchema, MAX_NOTE_LENGTH, timestampSchema } from '../http/fieldSchemas.js';
 import { sportSchema, surfaceSchema } from '../races/raceSchemas.js';
 

@@ -1,4 +1,5 @@
 import { randomBytes } from 'node:crypto';
+
 import { getDevDatabaseUrl, replaceDatabaseName, runOnDatabaseServer } from '../../dev/localDatabase.js';
 import { closeDatabase, openDatabase } from '../../src/database/Database.js';
 import { migrateDatabase } from '../../src/database/migrateDatabase.js';

@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { once } from 'node:events';
 import supertest from 'supertest';
 import { afterAll, afterEach, beforeEach } from 'vitest';
+
 import { devReceiptVerifier } from '../../dev/devReceiptVerifier.js';
 import { DEV_SIGN_IN_LIMITS } from '../../dev/devSignInLimits.js';
 import { upsertAccount } from '../../src/account/accounts.js';
