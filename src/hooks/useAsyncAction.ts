@@ -4,7 +4,7 @@ import { useRef } from 'react';
 import { ApiRequestError } from '../api/ApiRequestError';
 import { useServices } from '../services/ServicesContext';
 
-interface AsyncAction<Input> {
+export interface AsyncAction<Input> {
   /** Ignored while a call is pending, so that a double tap has one effect. */
   run: (input: Input) => void;
   isPending: boolean;
@@ -21,8 +21,6 @@ export function useAsyncAction<Input = void>(
   const isRunningRef = useRef(false);
   const { mutate, isPending, error, reset } = useMutation({
     mutationFn: action,
-    // The default mode would pause offline instead of failing.
-    networkMode: 'always',
     gcTime: 0,
     onError: (failure) => {
       if (!(failure instanceof ApiRequestError)) crashReporter.recordError(failure, operation);

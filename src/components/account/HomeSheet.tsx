@@ -1,6 +1,6 @@
 import { useMutation } from '@tanstack/react-query';
 import { type ReactElement, useDeferredValue, useRef, useState } from 'react';
-import { ActivityIndicator, type TextInput } from 'react-native';
+import type { TextInput } from 'react-native';
 import { YStack } from 'tamagui';
 
 import type { AthleteData } from '../../api/schema.generated';
@@ -8,7 +8,6 @@ import { findNearestCity } from '../../lib/cities/findNearestCity';
 import { searchCities } from '../../lib/cities/searchCities';
 import type { Coordinates, LocationOutcome } from '../../services/device';
 import { useServices } from '../../services/ServicesContext';
-import { usePalette } from '../../theme/usePalette';
 import { Banner } from '../ui/Banner';
 import { BottomSheet } from '../ui/BottomSheet';
 import { IconTile } from '../ui/IconTile';
@@ -16,6 +15,7 @@ import { ListRow } from '../ui/ListRow';
 import { SheetContent } from '../ui/SheetContent';
 import { Text } from '../ui/Text';
 import { TextField } from '../ui/TextField';
+import { RowSpinner } from './RowSpinner';
 
 export type Home = Pick<AthleteData, 'homeLat' | 'homeLon' | 'homeCity'>;
 
@@ -53,7 +53,6 @@ export function HomeSheet({ isOpen, value, onChange, onClose }: HomeSheetProps):
 
 function HomeForm({ currentCity, onChoose }: { currentCity?: string; onChoose: (home: Home) => void }): ReactElement {
   const { locationService } = useServices();
-  const palette = usePalette();
   const inputRef = useRef<TextInput>(null);
   const [text, setText] = useState('');
   const query = useDeferredValue(text.trim());
@@ -61,7 +60,6 @@ function HomeForm({ currentCity, onChoose }: { currentCity?: string; onChoose: (
   const cities = isSearching ? searchCities(query, MAX_CITY_COUNT) : [];
   const location = useMutation({
     mutationFn: () => locationService.getCurrentLocation(),
-    networkMode: 'always',
     gcTime: 0,
   });
   const locationStatus = location.isError ? 'unavailable' : location.data?.status;
@@ -108,7 +106,7 @@ function HomeForm({ currentCity, onChoose }: { currentCity?: string; onChoose: (
             title="Use my location"
             caption={location.isPending ? 'Finding you…' : 'Read once, to find races near you'}
             leading={<IconTile icon="navigation" />}
-            trailing={location.isPending && <ActivityIndicator color={palette.accent} aria-hidden />}
+            trailing={location.isPending && <RowSpinner />}
             // The callback of `mutate` is dropped once the sheet has closed, so a late position changes nothing.
             onPress={() => !location.isPending && location.mutate(undefined, { onSuccess: applyLocation })}
           />

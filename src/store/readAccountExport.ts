@@ -1,0 +1,42 @@
+import { type AccountExport, buildExport } from '../lib/export/buildExport';
+import { buildSeasonPlan } from '../lib/plan/buildSeasonPlan';
+import { alertListStore, alertMatchListStore } from './alertStore';
+import { athleteStore } from './athleteStore';
+import { chatMessageListStore } from './chatStore';
+import { todayStore } from './clockStore';
+import { disputeListStore } from './disputeStore';
+import { tierStore } from './entitlementStore';
+import { fitnessNumberCollection } from './fitnessStore';
+import { raceCollection } from './raceStore';
+import { sessionStore } from './sessionStore';
+import {
+  activeRaceViewStore,
+  predictionCollection,
+  readinessPointCollection,
+  resultCollection,
+  trackedRaceCollection,
+} from './trackingStore';
+
+/** Everything that the phone holds for the open account. It needs no connection. */
+export function readAccountExport(): AccountExport {
+  const activeViews = activeRaceViewStore.getState();
+  const peakRace = activeViews.find((view) => view.trackedRace.role === 'peak')?.race;
+  const focusRace = activeViews.find((view) => view.trackedRace.role === 'focus')?.race;
+  const email = sessionStore.getState().session?.email ?? '';
+  return buildExport({
+    exportedAt: new Date().toISOString(),
+    athlete: { ...athleteStore.getState(), email, tier: tierStore.getState() },
+    fitnessNumbers: fitnessNumberCollection.records.getState(),
+    trackedRaces: trackedRaceCollection.records.getState(),
+    readinessPoints: readinessPointCollection.records.getState(),
+    results: resultCollection.records.getState(),
+    alerts: alertListStore.getState(),
+    disputes: disputeListStore.getState(),
+    chatMessages: chatMessageListStore.getState(),
+    cachedRaces: raceCollection.getState().toArray(),
+    activeViews,
+    frozenPredictions: predictionCollection.records.getState(),
+    alertMatches: alertMatchListStore.getState(),
+    planBlocks: buildSeasonPlan({ today: todayStore.getState(), peakRace, focusRace }),
+  });
+}
