@@ -1,0 +1,92 @@
+import { type ReactElement, type ReactNode, useState } from 'react';
+import { YStack } from 'tamagui';
+
+import { showSuccess } from '../../hooks/feedback';
+import { useAthlete } from '../../hooks/useAthlete';
+import { formatMass } from '../../lib/units/quantity';
+import { updateAthlete } from '../../store/athleteStore';
+import { NumberSheet } from '../fitness/NumberSheet';
+import { ListRow } from '../ui/ListRow';
+import { SegmentedControl } from '../ui/SegmentedControl';
+import { Text } from '../ui/Text';
+import { FieldMessage } from '../ui/TextField';
+import { type Home, HomeSheet } from './HomeSheet';
+
+const SPORT_OPTIONS = [
+  { value: 'run', label: 'Run' },
+  { value: 'ride', label: 'Ride' },
+] as const;
+const UNIT_OPTIONS = [
+  { value: 'metric', label: 'Kilometres' },
+  { value: 'imperial', label: 'Miles' },
+] as const;
+
+const UNIT_HINTS = {
+  metric: 'Climbing in metres, mass in kilograms.',
+  imperial: 'Climbing in feet, mass in pounds.',
+};
+
+export function AthleteSettings(): ReactElement {
+  const athlete = useAthlete();
+  const { sport, unitSystem, massKg, homeLat, homeLon, homeCity } = athlete;
+  const [openSheet, setOpenSheet] = useState<'mass' | 'home'>();
+  const closeSheet = (): void => setOpenSheet(undefined);
+
+  function saveHome(home: Home): void {
+    updateAthlete(home);
+    showSuccess(home.homeCity ? `Home is now ${home.homeCity}` : 'Home removed', {
+      label: 'Undo',
+      onPress: () => updateAthlete({ homeLat, homeLon, homeCity }),
+    });
+  }
+
+  return (
+    <>
+      <YStack padding="gutter" gap="gutter">
+        <Setting label="Main sport" hint="Home and Search start with it. Your numbers for both are kept.">
+          <SegmentedControl
+            label="Main sport"
+            options={SPORT_OPTIONS}
+            value={sport}
+            onChange={(value) => updateAthlete({ sport: value })}
+          />
+        </Setting>
+        <Setting label="Units" hint={UNIT_HINTS[unitSystem]}>
+          <SegmentedControl
+            label="Units"
+            options={UNIT_OPTIONS}
+            value={unitSystem}
+            onChange={(value) => updateAthlete({ unitSystem: value })}
+          />
+        </Setting>
+      </YStack>
+      <ListRow
+        title="Body mass"
+        caption="Ride predictions need it"
+        value={massKg === undefined ? undefined : formatMass(massKg, unitSystem)}
+        actionIcon={massKg === undefined ? 'plus' : 'edit-2'}
+        onPress={() => setOpenSheet('mass')}
+      />
+      <ListRow
+        title="Home"
+        caption={homeCity ?? 'Add it to see how far away races are'}
+        actionIcon={homeCity === undefined ? 'plus' : 'edit-2'}
+        onPress={() => setOpenSheet('home')}
+      />
+      <NumberSheet target={openSheet === 'mass' ? { kind: 'mass', sport } : undefined} onClose={closeSheet} />
+      <HomeSheet isOpen={openSheet === 'home'} value={athlete} onChange={saveHome} onClose={closeSheet} />
+    </>
+  );
+}
+
+function Setting({ label, hint, children }: { label: string; hint: string; children: ReactNode }): ReactElement {
+  return (
+    <YStack gap="sm">
+      <Text variant="bodyStrong" aria-hidden>
+        {label}
+      </Text>
+      {children}
+      <FieldMessage hint={hint} />
+    </YStack>
+  );
+}
