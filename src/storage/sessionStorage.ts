@@ -3,7 +3,7 @@ import { z } from 'zod';
 import { readValue, type ReadOutcome } from './readValue';
 import { encodeValue } from './storageFormat';
 import { SESSION_KEY } from './storageKeys';
-import { flushWrites, queueWrite, removeKeys } from './writeQueue';
+import { flushWrites, listKeys, queueWrite, removeKeys } from './writeQueue';
 
 const sessionFormat = { schema: z.object({ accountId: z.string(), email: z.string() }) };
 
@@ -20,6 +20,7 @@ export function saveSession(session: Session): Promise<boolean> {
   return flushWrites();
 }
 
-export function removeSession(): Promise<void> {
-  return removeKeys([SESSION_KEY]);
+/** Also removes quarantined copies. */
+export async function removeSession(): Promise<void> {
+  await removeKeys(await listKeys(SESSION_KEY));
 }

@@ -1,4 +1,3 @@
-import { hasErrorCode } from '../api/ApiRequestError';
 import { syncStateStore } from '../store/syncStateStore';
 import { refreshAlerts } from './alerts';
 import { refreshDisputes, sendQueuedDisputes } from './disputes';
@@ -11,18 +10,8 @@ import { syncRecords } from './syncRecords';
 export type SyncScope = 'changes' | 'full';
 
 async function syncRecordsAndRaces(isFull: boolean): Promise<void> {
-  try {
-    await syncRecords();
-  } catch (error) {
-    if (hasErrorCode(error, 'invalid_request', 'payload_too_large')) await refreshRaces(isFull);
-    throw error;
-  }
+  await syncRecords();
   await refreshRaces(isFull);
-}
-
-async function syncEntitlement(isFull: boolean): Promise<void> {
-  await sendUnsentReceipts();
-  if (isFull) await refreshEntitlement();
 }
 
 async function syncDisputes(isFull: boolean): Promise<void> {
@@ -48,7 +37,8 @@ export async function runSync(scope: SyncScope, isSessionCurrent: () => boolean)
 
   const [hasRecords, hasEntitlement, ...otherOutcomes] = await Promise.all([
     attemptTask(syncRecordsAndRaces(isFull)),
-    attemptTask(syncEntitlement(isFull)),
+    !isFull || attemptTask(refreshEntitlement()),
+    attemptTask(sendUnsentReceipts()),
     attemptTask(syncDisputes(isFull)),
     !isFull || attemptTask(refreshAlerts()),
   ]);

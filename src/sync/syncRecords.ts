@@ -4,6 +4,7 @@ import type { SyncRecord } from '../api/schema.generated';
 import { pendingRecordStore, SYNCED_COLLECTIONS } from '../store/accountData';
 import { sessionStore } from '../store/sessionStore';
 import { syncStateStore } from '../store/syncStateStore';
+import { reportUnexpectedError } from './runtimeServices';
 import { splitIntoBatches } from './splitIntoBatches';
 
 /** 100 records with the longest notes stay below the server's body limit of 1 MB. */
@@ -13,8 +14,6 @@ interface SyncProgress {
   cursor: string | undefined;
   sent: SyncRecord[];
   received: SyncRecord[];
-  /** The error for a record that the server refused. That record stays pending. */
-  rejection?: unknown;
 }
 
 async function exchangeRecords(records: SyncRecord[], progress: SyncProgress): Promise<void> {
@@ -29,14 +28,14 @@ async function exchangeRecords(records: SyncRecord[], progress: SyncProgress): P
   progress.sent.push(...records);
 }
 
-/** Bisects a refused batch, so that one invalid record cannot block the others. */
+/** Bisects a refused batch, so that an invalid record stays pending without blocking the others. */
 async function exchangeBatch(records: SyncRecord[], progress: SyncProgress): Promise<void> {
   try {
     await exchangeRecords(records, progress);
   } catch (error) {
     if (records.length === 0 || !hasErrorCode(error, 'invalid_request', 'payload_too_large')) throw error;
     if (records.length === 1) {
-      progress.rejection = error;
+      reportUnexpectedError(error, 'syncRecord');
       return exchangeRecords([], progress);
     }
     for (const half of splitIntoBatches(records, Math.ceil(records.length / 2))) await exchangeBatch(half, progress);
@@ -58,12 +57,13 @@ function commitProgress({ cursor, sent, received }: SyncProgress): void {
 export async function syncRecords(): Promise<void> {
   const { session } = sessionStore.getState();
   const progress: SyncProgress = { cursor: syncStateStore.getState().cursor, sent: [], received: [] };
-  const [firstBatch = [], ...otherBatches] = splitIntoBatches(pendingRecordStore.getState(), MAX_BATCH_RECORD_COUNT);
+  const pendingRecords = pendingRecordStore.getState();
+  const [firstBatch = [], ...otherBatches] = splitIntoBatches(pendingRecords, MAX_BATCH_RECORD_COUNT);
   try {
     for (const batch of [firstBatch, ...otherBatches]) await exchangeBatch(batch, progress);
   } finally {
     if (sessionStore.getState().session === session) commitProgress(progress);
   }
-  if (progress.rejection !== undefined) throw progress.rejection;
+  if (progress.sent.length < pendingRecords.length) return;
   syncStateStore.setValue({ ...syncStateStore.getState(), lastBackupAt: new Date().toISOString() });
 }
