@@ -12,9 +12,10 @@ const DROP_PHRASES = [
   'drop(?:ped|ping)?|remov(?:e|ed|ing)|delet(?:e|ed|ing)|cancel(?:l?ed|l?ing)?|withdraw(?:n|ing)?|withdrew',
   'skip(?:ped|ping)?|ditch(?:ed|ing)?|scratch|scrap(?:ped|ping)?|bin(?:ned|ning)?|forget|bail(?:ed|ing)?|dns',
   'un ?(?:track|register|follow|enter)|de ?register|stop (?:tracking|following)|get rid',
-  '(?:take|cross|knock|strike)(?=.* (?:off|out)\\b)',
+  '(?:take|get|cross|knock|strike)(?=.* (?:off|out)\\b)',
+  'giv(?:e|ing)(?=.* a miss\\b)|(?:give|giving|given|gave) up|defer(?:red|ring)?|no more',
   '(?:im|i am|were|count me) out',
-  '(?:is|are) off',
+  '(?:is|are) (?:off|a no go|not happening)',
   `(?:not|no longer) (?:${TAKING_PART}|(?:going to|gonna) (?:${TAKE_PART}|be ${TAKING_PART})|going)`,
   'no longer interested',
   `(?:cant|cannot|can not|can no longer|wont|will not|(?:unable|not able|wont be able|decided not) to) ${TAKE_PART}`,
@@ -23,7 +24,7 @@ const DROP_PHRASES = [
 
 const REGISTER_PHRASES = [
   'sign(?:ed|ing)? ?(?:me |myself )?up',
-  'register(?:ed|ing)?|enter(?:ed|ing)?|book(?:ed)?|enrol(?:l|led)?|paid',
+  'reg|register(?:ed|ing)?|enter(?:ed|ing)?|book(?:ed)?|enrol(?:l|led)?|paid|pulled the trigger|committed',
   `(?:got|have|bought|secured|won|bagged) ${ENTRY}`,
   `${ENTRY}(?=.* confirmed\\b)`,
   '(?:got|accepted) (?:in ?to|in)',
@@ -31,18 +32,21 @@ const REGISTER_PHRASES = [
 ];
 
 const ADD_PHRASES = [
-  'add(?:ing)?|ad|track|follow|save|bookmark|shortlist|include|put|stick|pop|pencil(?:l?ed)?',
+  'add(?:ing)?|ad|track|follow|save|bookmark|shortlist|include|put|stick|pop|chuck|throw|bung|pencil(?:l?ed)?',
   'keep an eye on|interested in|count me in',
   `(?:im|i am|ill be|i will be) ${TAKING_PART}|^${TAKING_PART}`,
   '(?:(?:want|like|love|plan|planning|going|decided) to|wanna|gonna|lets|ill) (?:do|run|ride|race)',
   'training for',
+  `(?:fancy|planning on) ${TAKING_PART}`,
+  // A ballot entry is not yet a place in the race.
+  '(?:entered|(?:im|i am) in|(?:signed up|registered|applied) for)(?=.* (?:ballot|lottery)\\b)',
 ];
 
 /** On equal start positions the earlier type wins. */
 export const ACTION_PATTERNS: { type: RaceActionType; pattern: RegExp }[] = [
   { type: 'drop', pattern: createPhrasePattern(DROP_PHRASES, 'g') },
-  { type: 'register', pattern: createPhrasePattern(REGISTER_PHRASES, 'g') },
   { type: 'add', pattern: createPhrasePattern(ADD_PHRASES, 'g') },
+  { type: 'register', pattern: createPhrasePattern(REGISTER_PHRASES, 'g') },
 ];
 
 /** Words whose misspellings are corrected in a message that has no action as typed. */
@@ -72,6 +76,15 @@ export const UNCERTAINTY = createPhrasePattern([
   'maybe|perhaps|might|i may|if|unless|whether|wondering|thinking|considering|tempted|unsure|not sure',
   'almost|nearly|wish|hope|hoping|tried|was going to',
 ]);
+
+/** An entry or a number that the athlete does not have yet. */
+export const INTENTION = createPhrasePattern([
+  '(?:(?:need|have|got|plan|planning|going|about|remind me|remember) to|must|gotta|gonna|will|ill) (?:sign up|register|enter|book)',
+  '(?:want|wanna|like|trying|aim|aiming|need)(?: to)? (?:get|reach|hit)(?=.* (?:ftp|pace|threshold|power)\\b)',
+]);
+
+export const IMPERATIVE = /^(?:add|track|put|drop|remove|delete|cancel|take|register|sign me up)$/;
+export const SHARED_SUBJECT = /\b(?:me and \w+|\w+ and (?:i|me))(?: (?:have|both|just))* $/;
 
 export const RETRACTION = createPhrasePattern([
   'no wait|wait no|actually no|never ?mind|not yet|not really|scratch that|forget (?:it|that)|kidding|joking',

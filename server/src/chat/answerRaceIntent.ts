@@ -4,10 +4,12 @@ import type { Race } from '../races/raceSchemas.js';
 import type { RaceActionType } from './actionPhrases.js';
 import type { ChatContext, ChatResponse } from './chatTypes.js';
 import { isRequestedEdition, keepNextEditions, matchRaces } from './matchRaces.js';
+import { splitWords } from './normalizeText.js';
 import type { RaceIntent } from './parseMessage.js';
 import type { RaceFinder } from './raceFinder.js';
-import { type RaceQuery, buildRaceQueries, getDistinctiveWords } from './raceQuery.js';
-import { OPTIONAL_WORDS } from './raceVocabulary.js';
+import { type RaceQuery, buildRaceQueries, getDistinctiveWords, isFillerWord } from './raceQuery.js';
+import { NAME_CONNECTORS, OPTIONAL_WORDS } from './raceVocabulary.js';
+import { scoreRace } from './scoreRace.js';
 
 const MAX_CANDIDATE_COUNT = 3;
 
@@ -108,4 +110,23 @@ export async function answerRaceIntent(
   if (type === 'drop' && queries.length > 0) return { text: NOT_TRACKED_REPLY };
   const hasName = queries.some((query) => getDistinctiveWords(query).length > 0);
   return { text: hasName ? NOT_FOUND_REPLY : MISSING_NAME_REPLIES[type] };
+}
+
+/** Offers to add a race when the message is its full name and nothing else, as in "trafford ten k". */
+export async function answerRaceName(
+  text: string,
+  context: ChatContext,
+  raceFinder: RaceFinder,
+): Promise<ChatResponse | undefined> {
+  if (splitWords(text).some((word) => isFillerWord(word) && !NAME_CONNECTORS.has(word))) return undefined;
+
+  const [query] = buildRaceQueries(
+    { type: 'add', textBefore: '', textAfter: text, isAboutSender: true },
+    context.today,
+  );
+  if (!query || getDistinctiveWords(query).length === 0) return undefined;
+
+  const matches = await findMatches(query, [], context, raceFinder);
+  const namedRaces = matches.filter((race) => scoreRace(race, query.words)?.isFullName);
+  return hasRaces(namedRaces) ? answerMatches('add', namedRaces, query, context) : undefined;
 }

@@ -9,6 +9,7 @@ const ASCII_LETTERS: Record<string, string> = { ß: 'ss', ø: 'o', æ: 'ae', œ:
  */
 export function normalizeText(text: string): string {
   const words = text
+    .replace(/(?<=\s)['’‘](\d\d)\b/g, '20$1')
     .replace(/['’‘`´ʼ]/g, '')
     .normalize('NFKD')
     .toLowerCase()

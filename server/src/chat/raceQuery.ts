@@ -1,25 +1,17 @@
+import { YEAR, extractEdition, type Edition } from './extractEdition.js';
 import { isTypoOf } from './isTypoOf.js';
 import { normalizeText, splitWords } from './normalizeText.js';
 import type { RaceIntent } from './parseMessage.js';
-import { CANONICAL_SPELLINGS, FILLER_WORDS, MONTH_NAMES, OPTIONAL_WORDS, REMARK_OPENINGS } from './raceVocabulary.js';
+import { CANONICAL_SPELLINGS, FILLER_WORDS, OPTIONAL_WORDS, REMARK_OPENINGS } from './raceVocabulary.js';
 import { KM_PER_MILE } from './units.js';
 
-export interface RaceQuery {
+export interface RaceQuery extends Edition {
   words: string[];
-  year?: number;
-  month?: number;
 }
 
 const ACTION_MARKER = '*';
-const YEAR = /\b20\d\d\b/;
-const RELATIVE_YEAR = /\b(this|next|last) (?:year|yr|season)s?\b/;
-const YEAR_OFFSETS: Record<string, number> = { last: -1, this: 0, next: 1 };
-const MONTH = new RegExp(
-  `\\b(?:in|this|next|on \\d+(?: (?:st|nd|rd|th))?(?: of)?) (${MONTH_NAMES.join('|')}|jan|feb|mar|apr|aug|sept?|oct|nov|dec)\\b`,
-);
-const WEEKDAY = /\b(?:on|this|next) (?:(?:mon|tues|wednes|thurs|fri|satur|sun)day|weekend)\b/;
 const DISTANCE_WORDS = ['marathon', 'half'];
-const NAMED_DISTANCES_KM: Record<string, number> = { marathon: 42.195, half: 21.0975 };
+const NAMED_DISTANCES_KM = new Map(Object.entries({ marathon: 42.195, half: 21.0975, 5000: 5, 10000: 10 }));
 
 function applyCanonicalSpellings(text: string): string {
   return CANONICAL_SPELLINGS.reduce((result, [pattern, spelling]) => result.replace(pattern, spelling), text);
@@ -31,8 +23,12 @@ function correctDistanceWords(text: string): string {
     .join(' ');
 }
 
+export function isFillerWord(word: string): boolean {
+  return FILLER_WORDS.has(word) || REMARK_OPENINGS.has(word);
+}
+
 function removeFillerWords(words: string[]): string[] {
-  return words.filter((word) => !FILLER_WORDS.has(word) && !REMARK_OPENINGS.has(word) && word !== ACTION_MARKER);
+  return words.filter((word) => !isFillerWord(word) && word !== ACTION_MARKER);
 }
 
 /** Returns the words of a race name or city that a message is compared with. */
@@ -42,7 +38,7 @@ export function getNameWords(name: string): string[] {
 
 /** Returns the distance that a canonical word such as "half", "10k" or "50mi" names. */
 export function getDistanceKm(word: string): number | undefined {
-  if (DISTANCE_WORDS.includes(word)) return NAMED_DISTANCES_KM[word];
+  if (NAMED_DISTANCES_KM.has(word)) return NAMED_DISTANCES_KM.get(word);
   const match = /^([\d.]+)(k|mi)$/.exec(word);
   return match ? Number(match[1]) * (match[2] === 'mi' ? KM_PER_MILE : 1) : undefined;
 }
@@ -50,18 +46,6 @@ export function getDistanceKm(word: string): number | undefined {
 /** Returns the words that can single out a race in the whole catalog, unlike "half" or "10k". */
 export function getDistinctiveWords({ words }: RaceQuery): string[] {
   return words.filter((word) => !/^\d/.test(word) && !DISTANCE_WORDS.includes(word) && !OPTIONAL_WORDS.has(word));
-}
-
-function findYear(text: string, today: string): number | undefined {
-  const year = YEAR.exec(text)?.[0];
-  if (year) return Number(year);
-  const offset = YEAR_OFFSETS[RELATIVE_YEAR.exec(text)?.[1] ?? ''];
-  return offset === undefined ? undefined : Number(today.slice(0, 4)) + offset;
-}
-
-function findMonth(text: string): number | undefined {
-  const monthName = MONTH.exec(text)?.[1];
-  return monthName ? MONTH_NAMES.findIndex((name) => name.startsWith(monthName)) + 1 : undefined;
 }
 
 /** Returns the words of the part that holds the action phrase or, if it names nothing, of the nearest one that does. */
@@ -77,13 +61,16 @@ function findObjectWords(words: string[]): string[] {
 }
 
 /** Returns the readings of the race that a message names, most complete first. */
-export function buildRaceQueries({ textBefore, textAfter }: RaceIntent, today: string): RaceQuery[] {
+export function buildRaceQueries({ textBefore, textAfter, isAboutSender }: RaceIntent, today: string): RaceQuery[] {
   const text = applyCanonicalSpellings(correctDistanceWords(`${textBefore} ${ACTION_MARKER} ${textAfter}`));
-  const edition = { year: findYear(text, today), month: findMonth(text) };
-  const words = splitWords([YEAR, RELATIVE_YEAR, MONTH, WEEKDAY].reduce((rest, date) => rest.replace(date, ''), text));
+  const { edition, remainingText } = extractEdition(text, today);
+  const words = splitWords(remainingText);
 
-  const allWords = removeFillerWords(words);
-  const objectWords = findObjectWords(words);
-  const readings = objectWords.length < allWords.length ? [allWords, objectWords] : [allWords];
-  return readings.map((reading) => ({ words: reading, ...edition }));
+  const readings = [removeFillerWords(words), findObjectWords(words)];
+  // Unknown words before the action could be its subject, as in "my friend signed up for Berlin".
+  if (isAboutSender) readings.push(findObjectWords(words.slice(words.indexOf(ACTION_MARKER))));
+  return [...new Set(readings.map((reading) => reading.join(' ')))].map((reading) => ({
+    words: splitWords(reading),
+    ...edition,
+  }));
 }

@@ -25,5 +25,6 @@ export function replaceSpokenNumbers(text: string): string {
     )
     .replace(/(\d) (?:oh|o|0) (\d)\b/g, '$1 0$2')
     .replace(/(\d) point (\d+)(?: (\d)\b)?/g, '$1.$2$3')
+    .replace(/(\d) and a half (?=min)/g, '$1:30 ')
     .replace(/(\d) and a half\b/g, '$1.5');
 }

@@ -3,6 +3,7 @@ import { beforeAll, describe, expect, it } from 'vitest';
 import { generateEditions } from '../../src/catalog/generateEditions.js';
 import { insertRaces } from '../support/races.js';
 import { setUpTestServer } from '../support/testServer.js';
+import { CONVERSATIONAL_PHRASES } from './conversationalPhrases.js';
 import { NUMBER_PHRASES, NUMBER_PHRASES_WITHOUT_ACTION } from './numberPhrases.js';
 import {
   ADD_PHRASES,
@@ -33,7 +34,7 @@ async function getOutcome(text) {
 }
 
 describe('chat phrases', () => {
-  it.each([...ADD_PHRASES, ...DROP_PHRASES, ...REGISTER_PHRASES, ...NUMBER_PHRASES])(
+  it.each([...ADD_PHRASES, ...DROP_PHRASES, ...REGISTER_PHRASES, ...NUMBER_PHRASES, ...CONVERSATIONAL_PHRASES])(
     '%s: %s',
     async (text, expected) => {
       expect(await getOutcome(text)).toBe(expected);
