@@ -1,43 +1,34 @@
-import { type ReactElement, useState } from 'react';
+import type { ReactElement } from 'react';
 
-import { showSuccess } from '../../hooks/feedback';
+import { useDebouncedValue } from '../../hooks/useDebouncedValue';
+import { type ResultEditorCallbacks, useResultEditor } from '../../hooks/useResultEditor';
 import type { TrackedRaceView } from '../../lib/tracking/trackedRaceView';
-import { deleteResult, type ResultInput, saveResult } from '../../store/resultActions';
 import { BottomSheet } from '../ui/BottomSheet';
+import { PaceOffer } from './PaceOffer';
 import { ResultForm } from './ResultForm';
 
-interface ResultSheetProps {
+/** The offer's buttons replace Save, so the second tap of a double tap must not reach them. */
+const OFFER_DELAY_MS = 500;
+
+interface ResultSheetProps extends ResultEditorCallbacks {
   /** The sheet is open while this is defined. */
   view: TrackedRaceView | undefined;
-  onClose: () => void;
 }
 
 /** Logs, edits or deletes the result of a race. */
-export function ResultSheet({ view, onClose }: ResultSheetProps): ReactElement {
+export function ResultSheet({ view, ...callbacks }: ResultSheetProps): ReactElement {
   return (
-    <BottomSheet isOpen={view !== undefined} onClose={onClose} label="Race result">
-      {view && <ResultSteps view={view} onClose={onClose} />}
+    <BottomSheet isOpen={view !== undefined} onClose={callbacks.onClose} label="Race result">
+      {view && <ResultSteps view={view} {...callbacks} />}
     </BottomSheet>
   );
 }
 
-function ResultSteps({ view, onClose }: { view: TrackedRaceView; onClose: () => void }): ReactElement {
-  const [saveError, setSaveError] = useState<string>();
-
-  function handleSave(input: ResultInput): void {
-    if (!saveResult(view.race.id, input)) {
-      setSaveError('This race has been dropped or moved to a later date, so its result can’t be saved.');
-      return;
-    }
-    onClose();
-    showSuccess('Result saved');
+function ResultSteps({ view, ...callbacks }: ResultEditorCallbacks & { view: TrackedRaceView }): ReactElement {
+  const { save, remove, saveError, paceSuggestion } = useResultEditor(view, callbacks);
+  const isOfferEnabled = useDebouncedValue(paceSuggestion !== undefined, OFFER_DELAY_MS);
+  if (paceSuggestion) {
+    return <PaceOffer suggestion={paceSuggestion} isDisabled={!isOfferEnabled} onClose={callbacks.onClose} />;
   }
-
-  function handleDelete(): void {
-    deleteResult(view.race.id);
-    onClose();
-    showSuccess('Result deleted and race dropped');
-  }
-
-  return <ResultForm view={view} saveError={saveError} onSave={handleSave} onDelete={handleDelete} />;
+  return <ResultForm view={view} saveError={saveError} onSave={save} onDelete={remove} />;
 }

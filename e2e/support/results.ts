@@ -1,0 +1,18 @@
+import type { Page } from '@playwright/test';
+
+export async function openResultSheet(page: Page) {
+  await page.getByRole('button', { name: /^Log result for/ }).click();
+}
+
+/** Types the digits one by one, as on a number pad, and picks the effort. */
+export async function fillResult(page: Page, digits: string, effort: number) {
+  await page.getByRole('textbox', { name: 'Finish time' }).clear();
+  await page.getByRole('textbox', { name: 'Finish time' }).pressSequentially(digits);
+  await page.getByRole('radio', { name: `Effort ${effort},` }).click();
+}
+
+export async function logResult(page: Page, digits: string, effort: number) {
+  await openResultSheet(page);
+  await fillResult(page, digits, effort);
+  await page.getByRole('button', { name: 'Save result' }).click();
+}

@@ -1,0 +1,80 @@
+import { FlashList } from '@shopify/flash-list';
+import type { ReactElement } from 'react';
+import { YStack } from 'tamagui';
+
+import { useActiveRaces } from '../../hooks/useTrackedRaces';
+import type { TrackedRaceView } from '../../lib/tracking/trackedRaceView';
+import { CatalogChangeBanner } from '../race/CatalogChangeBanner';
+import { LogResultButton } from '../results/ResultPrompt';
+import { Button } from '../ui/Button';
+import { Divider } from '../ui/Divider';
+import { EmptyState } from '../ui/EmptyState';
+import { SectionHeader } from '../ui/SectionHeader';
+import { openSearch } from './openSearch';
+import { TrackedRaceCount } from './TrackedRaceCount';
+import { TrackedRaceRow } from './TrackedRaceRow';
+
+interface UpcomingRaceListProps {
+  onLogResult: (view: TrackedRaceView) => void;
+}
+
+export function UpcomingRaceList({ onLogResult }: UpcomingRaceListProps): ReactElement {
+  const views = useActiveRaces();
+  const renderItem = ({ item }: { item: TrackedRaceView }): ReactElement => (
+    <UpcomingRace view={item} onLogResult={onLogResult} />
+  );
+  return (
+    <FlashList
+      data={views}
+      keyExtractor={(view) => view.race.id}
+      renderItem={renderItem}
+      maintainVisibleContentPosition={{ disabled: true }}
+      ListHeaderComponent={
+        <>
+          {/*PLAN*/}
+          {views.length > 0 && (
+            <SectionHeader title="By date">
+              <TrackedRaceCount />
+            </SectionHeader>
+          )}
+        </>
+      }
+      ListEmptyComponent={
+        <EmptyState
+          icon="flag"
+          title="Nothing coming up"
+          message="Track a race and it appears here, with a finish time predicted from your numbers."
+          action={{ label: 'Find a race', onPress: openSearch }}
+        />
+      }
+      ListFooterComponent={views.length > 0 ? <FindRaceFooter /> : null}
+    />
+  );
+}
+
+function UpcomingRace({ view, onLogResult }: UpcomingRaceListProps & { view: TrackedRaceView }): ReactElement {
+  const canLogResult = view.canLogResult && !view.race.isCancelled;
+  const hasCatalogChange = view.race.isCancelled || view.previousCatalogDate !== undefined;
+  return (
+    <>
+      <TrackedRaceRow view={view} />
+      {(canLogResult || hasCatalogChange) && (
+        <YStack paddingHorizontal="gutter" paddingBottom="lg" gap="sm">
+          <CatalogChangeBanner view={view} />
+          {canLogResult && <LogResultButton view={view} onLogResult={onLogResult} />}
+        </YStack>
+      )}
+    </>
+  );
+}
+
+function FindRaceFooter(): ReactElement {
+  return (
+    <>
+      <Divider />
+      <YStack padding="md">
+        <Button label="Find another race" icon="search" variant="ghost" onPress={openSearch} />
+      </YStack>
+    </>
+  );
+}
