@@ -1,6 +1,6 @@
 import { randomBytes } from 'node:crypto';
 import { sql } from 'drizzle-orm';
-import { inject } from 'vitest';
+import { inject, vi } from 'vitest';
 
 import { getDevDatabaseUrl, replaceDatabaseName, runOnDatabaseServer } from '../../dev/localDatabase.js';
 
@@ -17,7 +17,7 @@ export async function createTestDatabase(templateName = `${inject('databasePrefi
   return url;
 }
 
-export async function listTableNames(database) {
+async function listTableNames(database) {
   const { rows } = await database.execute(sql`SELECT tablename FROM pg_tables WHERE schemaname = 'public' ORDER BY 1`);
   return rows.map((row) => row.tablename);
 }
@@ -25,4 +25,33 @@ export async function listTableNames(database) {
 export async function emptyTables(database) {
   const tableNames = await listTableNames(database);
   await database.$client.query(tableNames.map((tableName) => `DELETE FROM ${tableName};`).join(''));
+}
+
+export async function countRowsByTable(database) {
+  const rowCountByTable = {};
+  for (const tableName of await listTableNames(database)) {
+    rowCountByTable[tableName] = await database.$count(sql`${sql.identifier(tableName)}`);
+  }
+  return rowCountByTable;
+}
+
+/** Runs `statement` in a transaction that keeps its locks until `release` commits it. */
+export async function holdLock(database, statement) {
+  const client = await database.$client.connect();
+  await client.query(`BEGIN; ${statement}`);
+  return {
+    waitForBlockedQuery: (queryPrefix = '') =>
+      vi.waitUntil(
+        () =>
+          database.$count(
+            sql`pg_stat_activity`,
+            sql`datname = current_database() AND wait_event_type = 'Lock' AND starts_with(query, ${queryPrefix})`,
+          ),
+        { timeout: 30_000 },
+      ),
+    release: async () => {
+      await client.query('COMMIT');
+      client.release();
+    },
+  };
 }
