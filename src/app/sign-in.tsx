@@ -13,6 +13,8 @@ import { ScreenHeader } from '../components/ui/ScreenHeader';
 import { useAsyncAction } from '../hooks/useAsyncAction';
 import { parseEmail } from '../lib/forms/textFields';
 
+const EMAIL_HINT = 'We’ll send you a 6-digit code, so there’s no password. New here? The code creates your account.';
+
 export default function SignInRoute(): ReactElement {
   const { control, handleSubmit } = useForm({ defaultValues: { email: '' } });
   const codeRequest = useAsyncAction('requestCode', async (email: string) => {
@@ -34,7 +36,7 @@ export default function SignInRoute(): ReactElement {
           rules={{ validate: (text) => parseEmail(text).error, onChange: codeRequest.clearError }}
           label="Email"
           placeholder="you@example.com"
-          hint="We’ll send you a 6-digit code, so there’s no password. New here? The same code creates your account."
+          hint={codeRequest.error ? undefined : EMAIL_HINT}
           autoFocus
           inputMode="email"
           autoComplete="email"

@@ -3,6 +3,7 @@ import { StatusBar } from 'expo-status-bar';
 import type { ReactElement } from 'react';
 import { Theme, YStack } from 'tamagui';
 
+import { HillSilhouette } from '../components/account/HillSilhouette';
 import { SignOutNotice } from '../components/account/SignOutNotice';
 import { WelcomeExample } from '../components/account/WelcomeExample';
 import { Wordmark } from '../components/account/Wordmark';
@@ -27,16 +28,20 @@ export default function WelcomeRoute(): ReactElement {
         <YStack flexGrow={1} paddingHorizontal="gutter" paddingTop="lg" gap="lg">
           <Wordmark />
           <SignOutNotice />
-          <YStack flexGrow={1} justifyContent="center" gap="xl">
+          <YStack flexGrow={1} justifyContent="center" gap="gutter">
             <YStack gap="xs">
               <Text variant="title" role="heading" aria-level={1}>
-                Find the race you’re ready for
+                Find the race{'\n'}
+                <Text variant="title" color="accent">
+                  you’re ready for
+                </Text>
               </Text>
-              <Text color="text-secondary">Real runs and rides, ranked by your own training numbers.</Text>
+              <Text color="text-secondary">Real runs and rides, ranked by your own training.</Text>
             </YStack>
             <WelcomeExample />
           </YStack>
         </YStack>
+        <HillSilhouette />
       </Screen>
     </Theme>
   );

@@ -5,6 +5,7 @@ import { YStack } from 'tamagui';
 import { ApiRequestError, type RequestErrorCode } from '../../api/ApiRequestError';
 import { useCodeEntry } from '../../hooks/useCodeEntry';
 import { formatDuration } from '../../lib/units/duration';
+import { size } from '../../theme/tokens';
 import { BackBar } from '../ui/BackBar';
 import { Button } from '../ui/Button';
 import { Screen } from '../ui/Screen';
@@ -45,13 +46,20 @@ export function CodeScreen({ email }: { email: string }): ReactElement {
         )}
         {resendError && <RequestErrorBanner error={resendError} />}
         <YStack gap="xs">
-          <Button
-            label={resendDelaySec > 0 ? `Send a new code in ${formatDuration(resendDelaySec)}` : 'Send a new code'}
-            variant={entry.needsNewCode ? 'primary' : 'soft'}
-            isDisabled={resendDelaySec > 0 || entry.isVerifying}
-            isBusy={entry.isResending}
-            onPress={entry.resendCode}
-          />
+          {resendDelaySec > 0 ? (
+            <YStack minHeight={size.control} justifyContent="center" borderRadius="md" backgroundColor="inset">
+              <Text color="text-secondary" textAlign="center" fontVariant={['tabular-nums']}>
+                Send a new code in {formatDuration(resendDelaySec)}
+              </Text>
+            </YStack>
+          ) : (
+            <Button
+              label="Send a new code"
+              variant={entry.needsNewCode ? 'primary' : 'soft'}
+              isBusy={entry.isResending}
+              onPress={entry.resendCode}
+            />
+          )}
           <Button label="Change address" variant="ghost" onPress={() => router.dismissTo('/sign-in')} />
         </YStack>
       </YStack>

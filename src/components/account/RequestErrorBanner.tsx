@@ -1,4 +1,5 @@
-import type { ComponentProps, ReactElement } from 'react';
+import { type ComponentProps, type ReactElement, useEffect } from 'react';
+import { Keyboard } from 'react-native';
 
 import { ApiRequestError, type RequestErrorCode } from '../../api/ApiRequestError';
 import { type Action, Banner } from '../ui/Banner';
@@ -27,6 +28,9 @@ const DEFAULT_NOTICE: Notice = {
 };
 
 export function RequestErrorBanner({ error, actions }: { error: Error; actions?: Action[] }): ReactElement {
+  // On a small phone the keyboard would cover the banner.
+  useEffect(() => Keyboard.dismiss(), [error]);
+
   const notice = error instanceof ApiRequestError ? NOTICES[error.code] : undefined;
   return <Banner tone="danger" {...(notice ?? DEFAULT_NOTICE)} actions={actions} />;
 }

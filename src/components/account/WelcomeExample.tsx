@@ -1,12 +1,14 @@
 import type { ReactElement } from 'react';
+import { useWindowDimensions } from 'react-native';
 import { XStack, YStack } from 'tamagui';
 
-import type { ColorRole } from '../../theme/palettes';
 import { formatDurationRange } from '../../lib/units/duration';
+import type { ColorRole } from '../../theme/palettes';
 import { RangeBar } from '../ui/RangeBar';
 import { ScoreRing } from '../ui/ScoreRing';
 import { Text } from '../ui/Text';
 
+const MIN_WIDTH_FOR_TITLE = 360;
 const EXAMPLE_RANGE = { lowSec: 6538, midSec: 6740, highSec: 6942 };
 
 const OTHER_EXAMPLES: { name: string; verdict: string; score: number; color: ColorRole }[] = [
@@ -16,6 +18,7 @@ const OTHER_EXAMPLES: { name: string; verdict: string; score: number; color: Col
 
 /** An illustration of races ranked by fit, which screen readers announce as one image. */
 export function WelcomeExample(): ReactElement {
+  const isNarrow = useWindowDimensions().width < MIN_WIDTH_FOR_TITLE;
   const rangeText = formatDurationRange(EXAMPLE_RANGE);
   return (
     <YStack
@@ -29,14 +32,14 @@ export function WelcomeExample(): ReactElement {
             <Text variant="overline" color="accent">
               Good fit
             </Text>
-            <Text variant="subtitle">Hilly half marathon</Text>
+            <Text variant="subtitle">Hilly half</Text>
             <Text variant="caption" color="text-secondary">
               Your limiter: climbing
             </Text>
           </YStack>
           <ScoreRing score={94} label="Fit" size="large" />
         </XStack>
-        <Text variant="title">{rangeText}</Text>
+        <Text variant={isNarrow ? 'numeral' : 'title'}>{rangeText}</Text>
         <RangeBar {...EXAMPLE_RANGE} summary={rangeText} />
       </YStack>
       {OTHER_EXAMPLES.map(({ name, verdict, score, color }, index) => (
