@@ -1,0 +1,21 @@
+import { router } from 'expo-router';
+import type { ReactElement } from 'react';
+
+import { useStoreValue } from '../../hooks/useStoreValue';
+import { disputeListStore } from '../../store/disputeStore';
+import { IconTile } from '../ui/IconTile';
+import { ListRow } from '../ui/ListRow';
+import { summarizeDisputes } from './disputeStatuses';
+
+export function DisputesRow(): ReactElement {
+  const disputes = useStoreValue(disputeListStore);
+  return (
+    <ListRow
+      title="Disputes"
+      caption={summarizeDisputes(disputes) || 'Question a prediction, a number or a race'}
+      leading={<IconTile icon="message-square" />}
+      actionIcon="chevron-right"
+      onPress={() => router.navigate('/disputes')}
+    />
+  );
+}
