@@ -1,9 +1,11 @@
 import { z } from 'zod';
 
+export type Migration = (value: unknown) => unknown;
+
 export interface StorageFormat<Value> {
   schema: z.ZodType<Value>;
   /** The migration at index n converts version n + 1 to n + 2. Appending one raises the current version. */
-  migrations?: ((value: unknown) => unknown)[];
+  migrations?: Migration[];
 }
 
 const envelopeSchema = z.object({ version: z.int().positive(), value: z.unknown() });

@@ -2,13 +2,13 @@ import { createStore } from 'zustand/vanilla';
 
 import type { Session } from '../storage/sessionStorage';
 
-export type SignOutReason = 'expired' | 'accountDeleted';
+export type SignOutReason = 'expired' | 'accountDeleted' | 'unsentChanges';
 
 interface SessionState {
   /** `open`: the account's stores are loaded and accept writes. */
   phase: 'loading' | 'signedOut' | 'storageError' | 'open';
   session?: Session;
-  /** Set when the server, not the athlete, ended the session. */
+  /** Absent after a sign-out that needs no explanation. */
   signOutReason?: SignOutReason;
 }
 

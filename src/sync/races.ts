@@ -1,7 +1,8 @@
 import { fetchRaceBatch } from '../api/endpoints';
 import { chatMessageCollection } from '../store/chatStore';
+import { todayStore } from '../store/clockStore';
 import { raceCollection } from '../store/raceStore';
-import { trackedRaceCollection } from '../store/trackingStore';
+import { trackedRaceCollection, trackedRaceViewStore } from '../store/trackingStore';
 import { splitIntoBatches } from './splitIntoBatches';
 
 /** A race with a course path is up to 20 kB, and a batch must download within the request timeout. */
@@ -22,7 +23,7 @@ function isRefreshed(raceId: string): boolean {
 }
 
 /**
- * Downloads the races that records name but the phone lacks, and refreshes the races that are not completed: all of
+ * Downloads the races that records name but the phone lacks, and refreshes the active and upcoming ones: all of
  * them, or with `isFullRefresh` false only those that have not been refreshed since the app started.
  */
 export async function refreshRaces(isFullRefresh: boolean): Promise<void> {
@@ -30,9 +31,11 @@ export async function refreshRaces(isFullRefresh: boolean): Promise<void> {
   const missingIds = [...trackedRaces.map(({ raceId }) => raceId), ...listChatRaceIds()].filter(
     (raceId) => raceCollection.getState().get(raceId) === undefined,
   );
-  const staleIds = trackedRaces
-    .filter(({ raceId, status }) => status !== 'completed' && (isFullRefresh || !isRefreshed(raceId)))
-    .map(({ raceId }) => raceId);
+  const staleIds = trackedRaceViewStore
+    .getState()
+    .filter(({ isActive, result, race }) => isActive || (!result && race.date >= todayStore.getState()))
+    .map(({ race }) => race.id)
+    .filter((raceId) => isFullRefresh || !isRefreshed(raceId));
 
   for (const ids of splitIntoBatches([...new Set([...missingIds, ...staleIds])], MAX_BATCH_RACE_COUNT)) {
     const { races } = await fetchRaceBatch(ids);

@@ -161,7 +161,8 @@ export async function signOut(): Promise<{ hasUnsentChanges: boolean }> {
 
   const hasUnsentChanges = unsentChangeStore.getState().count > 0;
   // Data that failed to load may contain unsent changes too.
-  await endSession({ shouldRemoveData: sessionStore.getState().phase === 'open' && !hasUnsentChanges });
+  const shouldRemoveData = sessionStore.getState().phase === 'open' && !hasUnsentChanges;
+  await endSession({ shouldRemoveData, signOutReason: hasUnsentChanges ? 'unsentChanges' : undefined });
   return { hasUnsentChanges };
 }
 

@@ -83,8 +83,9 @@ describe('full storage', () => {
     const { multiSet } = phone.asyncStorage;
     const saveValues = multiSet.getMockImplementation();
     multiSet.mockImplementation(async (pairs) => {
+      // On iOS, a failed call can have saved some of its values.
+      await saveValues(pairs.filter(([key]) => !isRefused(key)));
       if (pairs.some(([key]) => isRefused(key))) throw new Error('Database or disk is full');
-      await saveValues(pairs);
     });
     return () => multiSet.mockImplementation(saveValues);
   }

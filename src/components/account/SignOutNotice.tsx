@@ -22,6 +22,14 @@ export function SignOutNotice(): ReactElement | null {
           message="Its data is gone from our servers and from this phone."
         />
       );
+    case 'unsentChanges':
+      return (
+        <Banner
+          icon="cloud-off"
+          title="Some changes aren’t backed up"
+          message="They’re still on this phone. Sign in here again to send them."
+        />
+      );
     case undefined:
       return null;
   }

@@ -2,7 +2,7 @@ import { z } from 'zod';
 import { createStore } from 'zustand/vanilla';
 
 import { readValue, type ReadOutcome } from '../../storage/readValue';
-import { encodeValue, type StorageFormat } from '../../storage/storageFormat';
+import { encodeValue, type Migration } from '../../storage/storageFormat';
 import { getAccountKey } from '../../storage/storageKeys';
 import { queueWrite } from '../../storage/writeQueue';
 import { deriveStore, hasSameJson, type ReadableStore } from './derivedStore';
@@ -31,7 +31,7 @@ interface CollectionOptions<Item> {
   name: string;
   itemSchema: z.ZodType<Item>;
   /** Each migration receives the array of items in one chunk. */
-  migrations?: StorageFormat<Item[]>['migrations'];
+  migrations?: Migration[];
 }
 
 function getChunkIndex(id: string): number {

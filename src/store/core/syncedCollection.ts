@@ -1,6 +1,7 @@
 import { z } from 'zod';
 
 import type { RecordIdentity } from '../../lib/records';
+import type { Migration } from '../../storage/storageFormat';
 import { deriveList, deriveStore, hasSameJson, type ReadableStore } from './derivedStore';
 import { createPersistedCollection, type ItemLookup } from './persistedCollection';
 import type { PersistedStore } from './persistedValue';
@@ -36,6 +37,7 @@ export function ensureLaterThan(timestamp: string, previous: string | undefined)
 export function createSyncedCollection<const Type extends string, Data extends object>(
   type: Type,
   dataSchema: z.ZodType<Data>,
+  migrations?: Migration[],
 ): SyncedCollection<Type, Data> {
   const itemSchema: z.ZodType<StoredRecord<Data>> = z.object({
     id: z.string(),
@@ -43,7 +45,7 @@ export function createSyncedCollection<const Type extends string, Data extends o
     data: dataSchema.optional(),
     isPending: z.boolean(),
   });
-  const collection = createPersistedCollection({ name: type, itemSchema });
+  const collection = createPersistedCollection({ name: type, itemSchema, migrations });
 
   // Keyed by `data`, so that a record keeps its identity when only its pending flag changes.
   const recordByData = new WeakMap<Data, Data & RecordIdentity>();
