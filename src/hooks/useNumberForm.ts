@@ -1,8 +1,9 @@
-import { type Control, useForm, useFormState, useWatch } from 'react-hook-form';
+import { type Control, useForm, useWatch } from 'react-hook-form';
 
 import {
   type FormTexts,
   getInitialTexts,
+  hasUnsavedText,
   type NumberEdit,
   type NumberFormDefinition,
   readNumberForm,
@@ -14,7 +15,7 @@ export interface NumberForm {
   /** The fields that are valid as typed so far. */
   edits: NumberEdit[];
   isValid: boolean;
-  isDirty: boolean;
+  hasUnsavedText: boolean;
   setText: (name: string, text: string) => void;
   /** Calls `onValid`, or else shows each error beside its field and focuses the first. */
   submit: (onValid: (edits: NumberEdit[]) => void) => void;
@@ -33,7 +34,6 @@ export function useNumberForm(definition: NumberFormDefinition): NumberForm {
     },
   });
   const texts = useWatch({ control, compute: (values: FormTexts) => values });
-  const { isDirty } = useFormState({ control });
   const { edits, errorByName } = readNumberForm(definition, texts);
 
   return {
@@ -41,9 +41,9 @@ export function useNumberForm(definition: NumberFormDefinition): NumberForm {
     texts,
     edits,
     isValid: Object.keys(errorByName).length === 0,
-    isDirty,
+    hasUnsavedText: hasUnsavedText(definition.inputs, texts),
     setText: (name, text) => {
-      setValue(name, text, { shouldDirty: true });
+      setValue(name, text);
       clearErrors();
     },
     submit: (onValid) => void handleSubmit((values) => onValid(readNumberForm(definition, values).edits))(),

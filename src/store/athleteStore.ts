@@ -9,7 +9,7 @@ import { createSyncedCollection } from './core/syncedCollection';
 import { sessionStore } from './sessionStore';
 import { syncStateStore } from './syncStateStore';
 
-const ONBOARDING_STEP_COUNT = 3;
+export const ONBOARDING_STEP_COUNT = 3;
 
 export const athleteCollection = createSyncedCollection('athlete', athleteSchema);
 

@@ -65,7 +65,7 @@ function NumberEditor({ target, previewRace, onClose }: NumberSheetProps & { tar
     <SheetContent
       title={label}
       description={describeNumber(target)}
-      hasUnsavedChanges={form.isDirty}
+      hasUnsavedChanges={form.hasUnsavedText}
       footer={<Button label="Save" flex={1} onPress={() => form.submit(save)} />}
     >
       <NumberFields form={form} inputs={definition.inputs} />

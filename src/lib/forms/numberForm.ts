@@ -79,6 +79,12 @@ export function getInitialTexts(inputs: NumberInput[]): FormTexts {
   return { ...EMPTY_RECENT_RACE_TEXTS, ...texts };
 }
 
+/** Choosing a distance or the source of the pace does not count as typing. */
+export function hasUnsavedText(inputs: NumberInput[], texts: FormTexts): boolean {
+  const hasRaceText = Boolean(texts.raceDistance || texts.raceTime);
+  return hasRaceText || inputs.some((input) => texts[input.name] !== formatStoredValue(input));
+}
+
 function readInput(
   input: NumberInput,
   texts: FormTexts,

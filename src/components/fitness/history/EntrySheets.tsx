@@ -1,0 +1,86 @@
+import { type ComponentProps, type ReactElement, useState } from 'react';
+
+import { showSuccess } from '../../../hooks/feedback';
+import { useUnitSystem } from '../../../hooks/useAthlete';
+import { useToday } from '../../../hooks/useToday';
+import { getNumberLabel } from '../../../lib/fitness/numberLabels';
+import type { NumberTarget } from '../../../lib/forms/numberForm';
+import type { FitnessNumber } from '../../../lib/records';
+import { deleteEntries } from '../../../store/numberEdits';
+import { DisputeSheet } from '../../disputes/DisputeSheet';
+import { BottomSheet } from '../../ui/BottomSheet';
+import { IconTile } from '../../ui/IconTile';
+import { ListRow } from '../../ui/ListRow';
+import { SheetContent } from '../../ui/SheetContent';
+import { describeEntry } from './describeEntry';
+
+interface EntrySheetsProps {
+  /** The sheet of actions is open while this is defined. */
+  entry: FitnessNumber | undefined;
+  onCorrect: (target: NumberTarget) => void;
+  onClose: () => void;
+}
+
+/** What can be done with one entry, and the dispute that it can lead to. */
+export function EntrySheets({ entry, onCorrect, onClose }: EntrySheetsProps): ReactElement {
+  const today = useToday();
+  const unitSystem = useUnitSystem();
+  const [disputeSubject, setDisputeSubject] = useState<ComponentProps<typeof DisputeSheet>['subject']>();
+
+  function renderActions(selectedEntry: FitnessNumber): ReactElement {
+    const { id, kind, sport, weekStart } = selectedEntry;
+    const { date, source, value } = describeEntry(selectedEntry, unitSystem, today);
+    const label = getNumberLabel(kind, sport);
+
+    function correctWeek(): void {
+      onClose();
+      onCorrect({ kind, sport, weekStart });
+    }
+
+    function disputeEntry(): void {
+      const values = [
+        { label, value },
+        { label: 'Date', value: date },
+        { label: 'Source', value: source },
+      ];
+      onClose();
+      setDisputeSubject({ targetType: 'number', targetId: id, targetLabel: label, values });
+    }
+
+    function deleteEntry(): void {
+      const undo = deleteEntries([selectedEntry]);
+      onClose();
+      if (undo) showSuccess(`${value} deleted`, { label: 'Undo', onPress: undo });
+    }
+
+    return (
+      <SheetContent title={value} description={`${date} · ${source}`} isFullWidth>
+        {weekStart !== undefined && (
+          <ListRow leading={<IconTile icon="edit-2" />} title="Correct this week" onPress={correctWeek} />
+        )}
+        <ListRow
+          leading={<IconTile icon="flag" tone="neutral" />}
+          title="Dispute"
+          caption="Tell us if this isn’t what you entered"
+          onPress={disputeEntry}
+        />
+        <ListRow
+          leading={<IconTile icon="trash-2" tone="danger" />}
+          title="Delete entry"
+          titleColor="danger"
+          caption="For a mistake. You can undo it"
+          onPress={deleteEntry}
+        />
+      </SheetContent>
+    );
+  }
+
+  return (
+    <>
+      <BottomSheet isOpen={entry !== undefined} onClose={onClose} label="Entry">
+        {entry && renderActions(entry)}
+      </BottomSheet>
+      <DisputeSheet subject={disputeSubject} onClose={() => setDisputeSubject(undefined)} />
+    </>
+  );
+}

@@ -1,0 +1,89 @@
+import { router } from 'expo-router';
+import type { ReactElement } from 'react';
+import { XStack, YStack } from 'tamagui';
+
+import type { FitnessNumberKind } from '../../../api/schema.generated';
+import { useUnitSystem } from '../../../hooks/useAthlete';
+import { useFitnessNumbers } from '../../../hooks/useFitness';
+import { useToday } from '../../../hooks/useToday';
+import { formatLastUpdated } from '../../../lib/dates/formatDate';
+import { listNumberHistory } from '../../../lib/fitness/currentNumbers';
+import { findPreviousValue } from '../../../lib/fitness/numberHistory';
+import { formatNumberValue, getNumberLabel } from '../../../lib/fitness/numberLabels';
+import type { FitnessProfile } from '../../../lib/fitness/summarizeFitness';
+import type { NumberTarget } from '../../../lib/forms/numberForm';
+import { space } from '../../../theme/tokens';
+import { Icon } from '../../ui/Icon';
+import { ListRow } from '../../ui/ListRow';
+import { Text } from '../../ui/Text';
+import { Touchable } from '../../ui/Touchable';
+
+export interface SectionProps {
+  profile: FitnessProfile;
+  onEdit: (target: NumberTarget) => void;
+}
+
+interface NumberRowProps extends SectionProps {
+  kind: FitnessNumberKind;
+  /** A further line below the title. */
+  note?: string;
+}
+
+/** One number of the profile. Its name opens the history, and its value the sheet. */
+export function NumberRow({ profile, kind, note, onEdit }: NumberRowProps): ReactElement {
+  const { sport } = profile;
+  const today = useToday();
+  const unitSystem = useUnitSystem();
+  const history = listNumberHistory(useFitnessNumbers(), { kind, sport });
+  const [newestEntry] = history;
+  const label = getNumberLabel(kind, sport);
+  const value = kind === 'weeklyKm' ? profile.avgWeeklyKm : newestEntry?.value;
+  const edit = (): void => onEdit({ kind, sport });
+
+  if (!newestEntry || value === undefined) {
+    return (
+      <ListRow
+        title={label}
+        caption="Not added yet"
+        actionIcon="plus-circle"
+        accessibilityLabel={`Add ${label}`}
+        onPress={edit}
+      />
+    );
+  }
+
+  const valueText = formatNumberValue(kind, value, unitSystem);
+  const previousValue = kind === 'weeklyKm' ? undefined : findPreviousValue(history);
+  const previousText =
+    previousValue === undefined ? '' : ` · was\u00a0${formatNumberValue(kind, previousValue, unitSystem)}`;
+  const captions = [note, `${formatLastUpdated(newestEntry.enteredAt, today)}${previousText}`].filter(Boolean);
+  return (
+    <XStack borderTopWidth={1} borderColor="divider">
+      <Touchable
+        aria-label={[`${label} history`, ...captions].join(', ')}
+        onPress={() => router.push({ pathname: '/number/[kind]', params: { kind, sport } })}
+        style={{ flex: 1, paddingLeft: space.gutter, paddingVertical: space.md }}
+      >
+        <XStack alignItems="center" gap="xxs">
+          <Text variant="bodyStrong" flexShrink={1}>
+            {label}
+          </Text>
+          <Icon name="chevron-right" color="text-secondary" size={16} />
+        </XStack>
+        <YStack>
+          {captions.map((caption) => (
+            <Text key={caption} variant="caption" color="text-secondary">
+              {caption}
+            </Text>
+          ))}
+        </YStack>
+      </Touchable>
+      <Touchable aria-label={`Edit ${label}, ${valueText}`} onPress={edit}>
+        <XStack paddingLeft="sm" paddingRight="gutter" gap="md" alignItems="center">
+          <Text variant="heading">{valueText}</Text>
+          <Icon name="edit-2" color="accent" size={18} />
+        </XStack>
+      </Touchable>
+    </XStack>
+  );
+}
