@@ -2,6 +2,7 @@ import { z } from 'zod';
 
 import { MAX_COURSE_PATH_LENGTH } from '../races/raceSchemas.js';
 
+export const MAX_DISTANCE_KM = 5000;
 const SURFACE_SUM_TOLERANCE = 0.001;
 const FLOATING_POINT_TOLERANCE = 1e-9;
 
@@ -53,7 +54,7 @@ export const catalogRaceSchema = z.object(
       .date({ error: 'expected a date from 2000 to 2099 as YYYY-MM-DD', abort: true })
       .startsWith('20', 'expected a date from 2000 to 2099 as YYYY-MM-DD'),
     ...coordinatesSchema.shape,
-    distanceKm: createNumberSchema(0.1, 5000),
+    distanceKm: createNumberSchema(0.1, MAX_DISTANCE_KM),
     gainM: createNumberSchema(0, 100_000),
     surface: surfaceSchema,
     cutoffMin: createNumberSchema(1, 100_000).nullable().default(null),

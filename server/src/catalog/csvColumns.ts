@@ -1,3 +1,4 @@
+import type { RecordIssue } from './catalogRace.js';
 import {
   type DecimalMark,
   type ParsedCell,
@@ -50,4 +51,13 @@ const COLUMNS_BY_HEADING = new Map(
 /** Ignores case, spaces and punctuation: "Distance (km)" and "distance_km" are both `distanceKm`. */
 export function findCsvColumn(heading: string): CsvColumn | undefined {
   return COLUMNS_BY_HEADING.get(normalizeHeading(heading));
+}
+
+/** Returns the value of a cell, or null if it is empty. An ambiguous cell is appended to `issues`. */
+export function parseColumnValue(column: CsvColumn, text: string, decimalMark: DecimalMark | undefined, issues: RecordIssue[]): unknown {
+  if (text === '') return null;
+  const cell = column.parseCell?.(text, decimalMark) ?? { value: text };
+  if ('value' in cell) return cell.value;
+  issues.push({ field: column.field, reason: cell.ambiguity, received: text });
+  return text;
 }

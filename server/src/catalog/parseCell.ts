@@ -1,5 +1,7 @@
 import { format, isValid, parse } from 'date-fns';
 
+import { MAX_DISTANCE_KM } from './catalogRace.js';
+
 /** Text that has no reading is passed on unchanged, so that the race schema reports it. */
 export type ParsedCell = { value: unknown } | { ambiguity: string };
 
@@ -79,6 +81,6 @@ export function parseQuantityCell(text: string, decimalMark: DecimalMark | undef
 /** Parses kilometres, where three decimals are usual ("42.195") and thousands are rare. */
 export function parseDistanceCell(text: string, decimalMark: DecimalMark | undefined): ParsedCell {
   const separator = ONE_THOUSANDS_GROUP.exec(text)?.[1];
-  if (separator && separator !== (decimalMark ?? '.')) return describeNumberAmbiguity(text);
-  return parseGroupedCell(text);
+  if (!separator || separator === (decimalMark ?? '.')) return parseGroupedCell(text);
+  return Number(text.replace(separator, '')) > MAX_DISTANCE_KM ? parseDecimalCell(text) : describeNumberAmbiguity(text);
 }

@@ -2,7 +2,7 @@ import { createReadStream } from 'node:fs';
 import { CsvError, parse } from 'csv-parse';
 import { CatalogFileError } from './CatalogFileError.js';
 import type { CatalogRecord, CatalogSource, RecordIssue } from './catalogRace.js';
-import { CSV_COLUMNS, type CsvColumn, findCsvColumn } from './csvColumns.js';
+import { CSV_COLUMNS, type CsvColumn, findCsvColumn, parseColumnValue } from './csvColumns.js';
 import type { DecimalMark } from './parseCell.js';
 
 const DELIMITERS = [',', ';', '\t', '|'];
@@ -85,11 +85,7 @@ function convertRow({ rowNumber, cells }: CsvRow, header: CsvHeader): CatalogRec
   const issues: RecordIssue[] = [];
 
   header.columns.forEach((column, index) => {
-    if (!column) return;
-    const text = cells[index] ?? '';
-    const cell = text && column.parseCell ? column.parseCell(text, decimalMark) : { value: text || null };
-    if ('value' in cell) values[column.field] = cell.value;
-    else issues.push({ field: column.field, reason: cell.ambiguity, received: text });
+    if (column) values[column.field] = parseColumnValue(column, cells[index] ?? '', decimalMark, issues);
   });
 
   const extraCellIndex = cells.findIndex((cell, index) => cell !== '' && index >= header.cells.length);

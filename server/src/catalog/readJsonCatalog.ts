@@ -1,10 +1,10 @@
 import { readFile } from 'node:fs/promises';
 import { CatalogFileError } from './CatalogFileError.js';
-import { type CatalogRecord, type CatalogSource, catalogRaceSchema } from './catalogRace.js';
-import { parseDateCell } from './parseCell.js';
+import { type CatalogRecord, type CatalogSource, type RecordIssue, catalogRaceSchema } from './catalogRace.js';
+import { CSV_COLUMNS, parseColumnValue } from './csvColumns.js';
 
 function isObject(value: unknown): value is Record<string, unknown> {
-  return typeof value === 'object' && value !== null;
+  return typeof value === 'object' && value !== null && !Array.isArray(value);
 }
 
 function parseJson(text: string): unknown {
@@ -12,7 +12,7 @@ function parseJson(text: string): unknown {
     return JSON.parse(text);
   } catch (error) {
     if (!(error instanceof SyntaxError)) throw error;
-    throw new CatalogFileError([`Invalid JSON: expected a UTF-8 array of races (${error.message})`]);
+    throw new CatalogFileError([`Invalid JSON: expected a UTF-8 array of races (${error.message.replace(/\s+/g, ' ')})`]);
   }
 }
 
@@ -21,12 +21,20 @@ function getRaceList(document: unknown): unknown[] {
   return isObject(document) && Array.isArray(document.races) ? document.races : [document];
 }
 
-function convertValue(value: unknown, rowNumber: number): CatalogRecord {
-  if (!isObject(value) || typeof value.date !== 'string') return { rowNumber, value, issues: [] };
+/** Converters from spreadsheets write every value as a string, so strings are read like CSV cells. */
+function parseStringValues(values: Record<string, unknown>, issues: RecordIssue[]): Record<string, unknown> {
+  const parsedValues = { ...values };
+  for (const column of CSV_COLUMNS) {
+    const text = values[column.field];
+    if (typeof text === 'string') parsedValues[column.field] = parseColumnValue(column, text.trim(), '.', issues);
+  }
+  if (isObject(values.surface)) parsedValues.surface = parseStringValues(values.surface, issues);
+  return parsedValues;
+}
 
-  const date = parseDateCell(value.date.trim());
-  if ('value' in date) return { rowNumber, value: { ...value, date: date.value }, issues: [] };
-  return { rowNumber, value, issues: [{ field: 'date', reason: date.ambiguity, received: value.date }] };
+function convertValue(value: unknown, rowNumber: number): CatalogRecord {
+  const issues: RecordIssue[] = [];
+  return { rowNumber, value: isObject(value) ? parseStringValues(value, issues) : value, issues };
 }
 
 function* convertValues(values: unknown[]): Generator<CatalogRecord> {

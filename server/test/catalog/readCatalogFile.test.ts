@@ -61,6 +61,10 @@ describe('CSV catalog', () => {
     expect(await readRaces(csv)).toMatchObject([{ distanceKm: 42.195, gainM: 1200 }]);
   });
 
+  it('reads a decimal comma in a distance that is too long to be thousands', async () => {
+    expect(await readRaces(buildCsv({ distanceKm: '"42,195"' }))).toMatchObject([{ distanceKm: 42.195 }]);
+  });
+
   it('accepts the surface 0.7 + 0.2 + 0.1', async () => {
     expect(await readProblems(buildCsv({ road: 0.7, gravel: 0.2, trail: 0.1 }))).toEqual([]);
   });
@@ -144,6 +148,7 @@ describe('JSON catalog', () => {
     ['an array', JSON.stringify([SPRING_HALF])],
     ['a BOM', `\uFEFF${JSON.stringify([SPRING_HALF])}`],
     ['a races property', JSON.stringify({ races: [SPRING_HALF] })],
+    ['numbers as strings', JSON.stringify([SPRING_HALF], (_, value) => (typeof value === 'number' ? `${value}` : value))],
     ['one race', JSON.stringify(SPRING_HALF)],
   ])('reads a file with %s', async (_, content) => {
     expect(await readRaces(content, 'races.json')).toEqual([{ ...SPRING_HALF, isCancelled: false }]);
