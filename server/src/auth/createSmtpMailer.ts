@@ -14,9 +14,11 @@ interface SmtpSettings {
 }
 
 export function createSmtpMailer({ url, from, timeoutMs = DEFAULT_TIMEOUT_MS }: SmtpSettings): Mailer {
+  const { hostname, searchParams } = new URL(url);
   const transport = createTransport({
     url,
-    requireTLS: !LOOPBACK_HOSTNAMES.includes(new URL(url).hostname),
+    // By default, nodemailer sends in the clear if the server, or an attacker in between, offers no STARTTLS.
+    requireTLS: !LOOPBACK_HOSTNAMES.includes(hostname) && searchParams.get('requireTLS') !== 'false',
     dnsTimeout: timeoutMs,
     connectionTimeout: timeoutMs,
     greetingTimeout: timeoutMs,
