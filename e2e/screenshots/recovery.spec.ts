@@ -1,5 +1,7 @@
+import { test as testWithErrors } from '@playwright/test';
+
 import { createEmail } from '../../test/support/seedAccount';
-import { openSettings, pressButton, setStorageFull, truncateStoredNumbers } from '../support/account';
+import { crashApp, openSettings, pressButton, setStorageFull, truncateStoredNumbers } from '../support/account';
 import { API_URL } from '../support/addresses';
 import { openAppWith, signIn } from '../support/app';
 import { captureScreen } from '../support/captureScreen';
@@ -40,4 +42,10 @@ test('an unknown link', async ({ page }) => {
   await page.goto('/no-such-screen');
   await expect(page.getByRole('heading', { name: 'Off course' })).toBeVisible();
   await captureScreen(page, 'not-found');
+});
+
+testWithErrors('a crash', async ({ page }) => {
+  await openAppWith(page);
+  await crashApp(page);
+  await captureScreen(page, 'crash');
 });

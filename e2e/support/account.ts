@@ -70,3 +70,14 @@ export function setStorageFull(page: Page, isFull: boolean) {
     Storage.prototype.setItem = shouldRefuse ? refuseWrite : window.originalSetItem;
   }, isFull);
 }
+
+/** Opens a race whose response lacks its course, which makes rendering throw. Returns the function that ends this. */
+export async function crashApp(page: Page) {
+  const url = `${API_URL}/races/r_102`;
+  await page.route(url, (route) => route.fulfill({ json: { id: 'r_102', name: 'Spring Half', sport: 'run' } }));
+  await page.goto('/race/r_102');
+  // The preview covers the page with Expo's error overlay, which a release does not have.
+  await page.addStyleTag({ content: '#error-overlay, #error-toast { display: none }' });
+  await page.getByRole('heading', { name: 'Something went wrong' }).waitFor();
+  return () => page.unroute(url);
+}
