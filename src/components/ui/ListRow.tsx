@@ -49,7 +49,7 @@ export function ListRow(props: ListRowProps): ReactElement {
       </YStack>
       {value !== undefined && <Text variant="heading">{value}</Text>}
       {props.trailing}
-      {actionIcon && (
+      {onPress && actionIcon && (
         <Icon name={actionIcon} color={actionIcon === 'chevron-right' ? 'text-secondary' : 'accent'} size={18} />
       )}
     </XStack>

@@ -1,0 +1,63 @@
+import type { ReactElement } from 'react';
+
+import { useFitnessProfile } from '../../hooks/useFitness';
+import { formatWeekRange } from '../../lib/dates/formatDate';
+import { listFitAdjustments, listReadinessTerms } from '../../lib/prediction/explainFit';
+import { FIT_LABELS, getFitLevel } from '../../lib/prediction/predictionLabels';
+import { Badge } from '../ui/Badge';
+import { Divider } from '../ui/Divider';
+import { ListRow } from '../ui/ListRow';
+import { SectionHeader } from '../ui/SectionHeader';
+import { FIT_TONES } from './FitRing';
+import type { BreakdownProps } from './TimeBreakdown';
+
+const EDITED_KINDS = { weekly: 'weeklyKm', longest: 'longestKm', freshness: undefined } as const;
+
+/** The points of readiness, and the penalties that lead from it to the fit score. */
+export function FitBreakdown({ inputs, onEdit }: BreakdownProps): ReactElement {
+  const { race, prediction } = inputs;
+  const { averagedWeeks } = useFitnessProfile(race.sport);
+  const fitLevel = getFitLevel(prediction.fitScore);
+  const adjustments = listFitAdjustments(prediction);
+  // The current weeks are not those behind a frozen prediction.
+  const weekDates =
+    onEdit && `Average of ${averagedWeeks.map(({ weekStart }) => formatWeekRange(weekStart)).join(', ')}`;
+
+  return (
+    <>
+      <Divider between="sections" />
+      <SectionHeader title={`Why your fit is ${prediction.fitScore}`}>
+        <Badge label={FIT_LABELS[fitLevel]} tone={FIT_TONES[fitLevel]} />
+      </SectionHeader>
+      {listReadinessTerms(inputs).map(({ factor, label, detail, points, maxPoints }) => {
+        const kind = EDITED_KINDS[factor];
+        return (
+          <ListRow
+            key={factor}
+            title={label}
+            caption={factor === 'weekly' && weekDates ? `${detail}. ${weekDates}` : detail}
+            value={`${points} of ${maxPoints}`}
+            actionIcon="edit-2"
+            onPress={onEdit && kind && (() => onEdit(kind))}
+          />
+        );
+      })}
+      <ListRow
+        title="Readiness"
+        caption={
+          adjustments.length === 0 ? 'No penalty applies, so this is your fit score' : 'The three above, added up'
+        }
+        value={String(prediction.readiness)}
+      />
+      {adjustments.map(({ factor, label, detail, points }) => (
+        <ListRow
+          key={factor}
+          title={label}
+          titleColor={points < 0 ? 'danger' : undefined}
+          caption={detail}
+          value={`${points < 0 ? '−' : '+'}${Math.abs(points)}`}
+        />
+      ))}
+    </>
+  );
+}

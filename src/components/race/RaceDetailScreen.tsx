@@ -1,0 +1,45 @@
+import type { ReactElement } from 'react';
+
+import type { RaceDetail } from '../../api/schema.generated';
+import { useRaceActions } from '../../hooks/useRaceActions';
+import { useTrackedRace } from '../../hooks/useTrackedRaces';
+import { BackBar } from '../ui/BackBar';
+import { Screen } from '../ui/Screen';
+import { CourseSection } from './CourseSection';
+import { EntrySection } from './EntrySection';
+import { PredictionSection } from './PredictionSection';
+import { RaceFooter } from './RaceFooter';
+import { RaceHeader } from './RaceHeader';
+import { RaceMenu } from './RaceMenu';
+import { RaceNotices } from './RaceNotices';
+import { SimilarRaceAlertButton } from './SimilarRaceAlertButton';
+
+export function RaceDetailScreen({ catalogRace }: { catalogRace: RaceDetail }): ReactElement {
+  const view = useTrackedRace(catalogRace.id);
+  const actions = useRaceActions(catalogRace);
+  const race = view?.race ?? catalogRace;
+  const activeRace = view?.isActive ? view.trackedRace : undefined;
+  const isOpenToChanges = !race.isCancelled && !view?.result && !view?.needsResult && !view?.isReadOnly;
+  const canRegister = isOpenToChanges && activeRace?.status !== 'registered';
+
+  const barActions = (
+    <>
+      <SimilarRaceAlertButton race={race} />
+      <RaceMenu race={race} view={view} actions={actions} canRegister={canRegister} />
+    </>
+  );
+  return (
+    <Screen
+      header={<BackBar actions={barActions} />}
+      footer={isOpenToChanges && <RaceFooter trackedRace={activeRace} actions={actions} />}
+    >
+      <RaceHeader race={race} />
+      <RaceNotices race={race} view={view} />
+      <PredictionSection race={race} />
+      <CourseSection race={race} />
+      {!race.isCancelled && !view?.result && (
+        <EntrySection race={race} onRegister={canRegister ? actions.register : undefined} />
+      )}
+    </Screen>
+  );
+}

@@ -1,0 +1,61 @@
+import { FlashList } from '@shopify/flash-list';
+import { type ReactElement, useState } from 'react';
+
+import { useRaceSearch } from '../../hooks/useRaceSearch';
+import { useSearchContext } from '../../hooks/useSearchFilters';
+import { type AlertDraft, buildSearchAlertDraft } from '../../lib/alerts/alertDraft';
+import type { SearchFilters } from '../../lib/search/searchFilters';
+import type { SortOrder } from '../../lib/search/searchRows';
+import { AlertSheet } from '../alerts/AlertSheet';
+import { SearchControls } from './SearchControls';
+import { SearchPlaceholder } from './SearchPlaceholder';
+import { SearchResultRow } from './SearchResultRow';
+import { SearchSummary } from './SearchSummary';
+
+interface SearchResultsProps {
+  filters: SearchFilters;
+  onChangeFilters: (filters: SearchFilters) => void;
+}
+
+/** The controls are the list's header, so that they scroll away and leave a small screen to the rows. */
+export function SearchResults({ filters, onChangeFilters }: SearchResultsProps): ReactElement {
+  const { home } = useSearchContext();
+  const [sortOrder, setSortOrder] = useState<SortOrder>('fit');
+  const [alertDraft, setAlertDraft] = useState<AlertDraft>();
+  const search = useRaceSearch(filters, sortOrder);
+  const isOffline = search.status === 'offline';
+  const openAlertSheet = (): void => setAlertDraft(buildSearchAlertDraft(filters, home));
+
+  return (
+    <>
+      <FlashList
+        data={search.rows}
+        keyExtractor={(row) => row.race.id}
+        renderItem={({ item }) => <SearchResultRow row={item} isGreyed={isOffline} />}
+        maintainVisibleContentPosition={{ disabled: true }}
+        keyboardShouldPersistTaps="handled"
+        keyboardDismissMode="on-drag"
+        ListHeaderComponent={
+          <>
+            <SearchControls
+              filters={filters}
+              search={search}
+              onChangeFilters={onChangeFilters}
+              onChangeSortOrder={setSortOrder}
+            />
+            <SearchSummary search={search} sport={filters.sport} onCreateAlert={openAlertSheet} />
+          </>
+        }
+        ListEmptyComponent={
+          <SearchPlaceholder
+            search={search}
+            filters={filters}
+            onChangeFilters={onChangeFilters}
+            onCreateAlert={openAlertSheet}
+          />
+        }
+      />
+      <AlertSheet draft={alertDraft} onClose={() => setAlertDraft(undefined)} />
+    </>
+  );
+}
