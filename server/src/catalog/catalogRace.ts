@@ -102,7 +102,7 @@ export interface RecordIssue {
 }
 
 export interface CatalogSource {
-  records: Iterable<CatalogRecord> | AsyncIterable<CatalogRecord>;
-  /** Columns or properties that are not race fields. */
-  ignoredColumns: string[];
+  records: AsyncIterable<CatalogRecord>;
+  /** Columns or properties that are not race fields. Complete once every record is read. */
+  ignoredColumns: Set<string>;
 }

@@ -54,7 +54,12 @@ export function findCsvColumn(heading: string): CsvColumn | undefined {
 }
 
 /** Returns the value of a cell, or null if it is empty. An ambiguous cell is appended to `issues`. */
-export function parseColumnValue(column: CsvColumn, text: string, decimalMark: DecimalMark | undefined, issues: RecordIssue[]): unknown {
+export function parseColumnValue(
+  column: CsvColumn,
+  text: string,
+  decimalMark: DecimalMark | undefined,
+  issues: RecordIssue[],
+): unknown {
   if (text === '') return null;
   const cell = column.parseCell?.(text, decimalMark) ?? { value: text };
   if ('value' in cell) return cell.value;

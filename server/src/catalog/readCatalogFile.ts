@@ -1,7 +1,13 @@
 import { stat } from 'node:fs/promises';
 import { extname } from 'node:path';
 import { CatalogFileError } from './CatalogFileError.js';
-import { type CatalogRace, type CatalogRecord, type RecordIssue, catalogRaceSchema } from './catalogRace.js';
+import {
+  type CatalogRace,
+  type CatalogRecord,
+  type CatalogSource,
+  type RecordIssue,
+  catalogRaceSchema,
+} from './catalogRace.js';
 import { readCsvCatalog } from './readCsvCatalog.js';
 import { readJsonCatalog } from './readJsonCatalog.js';
 
@@ -12,7 +18,7 @@ const MAX_RECEIVED_LENGTH = 80;
 export interface CatalogFile {
   /** Streams the valid races. If any row is invalid, it throws a CatalogFileError after the last row. */
   races: AsyncIterable<CatalogRace>;
-  ignoredColumns: string[];
+  ignoredColumns: CatalogSource['ignoredColumns'];
 }
 
 function describeIssue({ field, reason, received }: RecordIssue, rowNumber: number): string {
@@ -31,9 +37,7 @@ function validateRecord(record: CatalogRecord): { race?: CatalogRace; issues: Re
   return { race: result.data, issues };
 }
 
-async function* validateRecords(
-  records: Iterable<CatalogRecord> | AsyncIterable<CatalogRecord>,
-): AsyncGenerator<CatalogRace> {
+async function* validateRecords(records: AsyncIterable<CatalogRecord>): AsyncGenerator<CatalogRace> {
   const problems: string[] = [];
   const rowNumbersById = new Map<string, number>();
   try {

@@ -119,6 +119,6 @@ export async function readCsvCatalog(filePath: string): Promise<CatalogSource> {
   }
   return {
     records: readRecords(filePath, header),
-    ignoredColumns: header.cells.filter((heading, index) => heading !== '' && !header.columns[index]),
+    ignoredColumns: new Set(header.cells.filter((heading, index) => heading !== '' && !header.columns[index])),
   };
 }

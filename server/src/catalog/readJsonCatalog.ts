@@ -1,4 +1,5 @@
-import { readFile } from 'node:fs/promises';
+import { createReadStream } from 'node:fs';
+import { JSONParser, TokenParserError, TokenizerError } from '@streamparser/json';
 import { CatalogFileError } from './CatalogFileError.js';
 import { type CatalogRecord, type CatalogSource, type RecordIssue, catalogRaceSchema } from './catalogRace.js';
 import { CSV_COLUMNS, parseColumnValue } from './csvColumns.js';
@@ -7,18 +8,28 @@ function isObject(value: unknown): value is Record<string, unknown> {
   return typeof value === 'object' && value !== null && !Array.isArray(value);
 }
 
-function parseJson(text: string): unknown {
-  try {
-    return JSON.parse(text);
-  } catch (error) {
-    if (!(error instanceof SyntaxError)) throw error;
-    throw new CatalogFileError([`Invalid JSON: expected a UTF-8 array of races (${error.message.replace(/\s+/g, ' ')})`]);
-  }
-}
+/** Streams the elements of a top-level array. `JSON.parse` would need several times the file's size in memory. */
+async function* readValues(filePath: string): AsyncGenerator<unknown> {
+  const elements: unknown[] = [];
+  const properties: Record<string, unknown> = {};
+  const parser = new JSONParser({ paths: ['$.*'], keepStack: false });
+  parser.onValue = ({ key, value }) => {
+    if (typeof key === 'string') properties[key] = value;
+    else elements.push(value);
+  };
 
-function getRaceList(document: unknown): unknown[] {
-  if (Array.isArray(document)) return document;
-  return isObject(document) && Array.isArray(document.races) ? document.races : [document];
+  for await (const text of createReadStream(filePath, 'utf8')) {
+    try {
+      parser.write(text);
+    } finally {
+      // The elements before a syntax error are still validated, and their count locates the error.
+      yield* elements.splice(0);
+    }
+  }
+  if (!parser.isEnded) throw new TokenParserError('Unexpected end of file');
+
+  if (Array.isArray(properties.races)) yield* properties.races;
+  else if (Object.keys(properties).length > 0) yield properties;
 }
 
 /** Converters from spreadsheets write every value as a string, so strings are read like CSV cells. */
@@ -37,20 +48,23 @@ function convertValue(value: unknown, rowNumber: number): CatalogRecord {
   return { rowNumber, value: isObject(value) ? parseStringValues(value, issues) : value, issues };
 }
 
-function* convertValues(values: unknown[]): Generator<CatalogRecord> {
-  for (const [index, value] of values.entries()) yield convertValue(value, index + 1);
-}
-
-function findIgnoredProperties(values: unknown[]): string[] {
-  const properties = new Set<string>();
-  for (const value of values.filter(isObject)) {
-    for (const property of Object.keys(value)) properties.add(property);
+async function* readRecords(filePath: string, ignoredColumns: Set<string>): AsyncGenerator<CatalogRecord> {
+  let rowNumber = 0;
+  try {
+    for await (const value of readValues(filePath)) {
+      for (const property of isObject(value) ? Object.keys(value) : []) {
+        if (!Object.hasOwn(catalogRaceSchema.shape, property)) ignoredColumns.add(property);
+      }
+      yield convertValue(value, ++rowNumber);
+    }
+  } catch (error) {
+    if (!(error instanceof TokenizerError || error instanceof TokenParserError)) throw error;
+    throw new CatalogFileError([`Invalid JSON in row ${rowNumber + 1}: ${error.message}`]);
   }
-  return [...properties].filter((property) => !Object.hasOwn(catalogRaceSchema.shape, property));
 }
 
 /** Reads an array of races, an object with a `races` array, or one race. */
-export async function readJsonCatalog(filePath: string): Promise<CatalogSource> {
-  const values = getRaceList(parseJson(new TextDecoder().decode(await readFile(filePath))));
-  return { records: convertValues(values), ignoredColumns: findIgnoredProperties(values) };
+export function readJsonCatalog(filePath: string): CatalogSource {
+  const ignoredColumns = new Set<string>();
+  return { records: readRecords(filePath, ignoredColumns), ignoredColumns };
 }

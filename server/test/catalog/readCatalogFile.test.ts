@@ -145,10 +145,13 @@ describe('CSV catalog', () => {
 
 describe('JSON catalog', () => {
   it.each([
-    ['an array', JSON.stringify([SPRING_HALF])],
+    ['an array', `${JSON.stringify([SPRING_HALF], null, 2)}\n`],
     ['a BOM', `\uFEFF${JSON.stringify([SPRING_HALF])}`],
     ['a races property', JSON.stringify({ races: [SPRING_HALF] })],
-    ['numbers as strings', JSON.stringify([SPRING_HALF], (_, value) => (typeof value === 'number' ? `${value}` : value))],
+    [
+      'numbers as strings',
+      JSON.stringify([SPRING_HALF], (_, value) => (typeof value === 'number' ? `${value}` : value)),
+    ],
     ['one race', JSON.stringify(SPRING_HALF)],
   ])('reads a file with %s', async (_, content) => {
     expect(await readRaces(content, 'races.json')).toEqual([{ ...SPRING_HALF, isCancelled: false }]);
@@ -163,7 +166,21 @@ describe('JSON catalog', () => {
     ]);
   });
 
+  it('names the row of a syntax error', async () => {
+    const problems = await readProblems(`[${JSON.stringify(SPRING_HALF)}, {"lat": NaN}]`, 'races.json');
+
+    expect(problems).toEqual([expect.stringMatching(/^Invalid JSON in row 2: Unexpected "N"/)]);
+  });
+
+  it('refuses text after the array', async () => {
+    const json = JSON.stringify([SPRING_HALF]);
+
+    expect(await readProblems(json + json, 'races.json')).toEqual([expect.stringMatching(/^Invalid JSON/)]);
+  });
+
   it('refuses a truncated file', async () => {
-    expect(await readProblems('[{"id":', 'races.json')).toEqual([expect.stringMatching(/^Invalid JSON/)]);
+    expect(await readProblems(`[${JSON.stringify(SPRING_HALF)}`, 'races.json')).toEqual([
+      expect.stringMatching(/^Invalid JSON/),
+    ]);
   });
 });
