@@ -3,7 +3,7 @@ import { createPhrasePattern } from './normalizeText.js';
 export type RaceActionType = 'add' | 'drop' | 'register';
 
 const DETERMINER = '(?:(?:my|a|an|the|our) )?';
-const ENTRY = `${DETERMINER}(?:place|spot|entry|bib|ticket|registration|number)`;
+const ENTRY = `${DETERMINER}(?:place|spot|entry|bib|ticket|registration|number|confirmation(?: email)?)`;
 const TAKING_PART = '(?:doing|running|riding|racing|starting)';
 const TAKE_PART = '(?:do|run|ride|race|start|make)';
 
@@ -17,7 +17,8 @@ const DROP_PHRASES = [
   '(?:im|i am|were|count me) out',
   '(?:is|are) (?:off|a no go|not happening)',
   `(?:not|no longer) (?:${TAKING_PART}|(?:going to|gonna) (?:${TAKE_PART}|be ${TAKING_PART})|going)`,
-  'no longer interested',
+  `no longer (?:interested|want to ${TAKE_PART})`,
+  '^out(?= of)|(?:have|going|got) to miss',
   `(?:cant|cannot|can not|can no longer|wont|will not|(?:unable|not able|wont be able|decided not) to) ${TAKE_PART}`,
   `(?:wont|will not) be ${TAKING_PART}`,
 ];
@@ -28,12 +29,12 @@ const REGISTER_PHRASES = [
   `(?:got|have|bought|secured|won|bagged) ${ENTRY}`,
   `${ENTRY}(?=.* confirmed\\b)`,
   '(?:got|accepted) (?:in ?to|in)',
-  '(?:im|i am) in(?= for| the|$| ,)',
+  '(?:im|i am) in(?= for| the|$| ,)|^in(?= for)',
 ];
 
 const ADD_PHRASES = [
   'add(?:ing)?|ad|track|follow|save|bookmark|shortlist|include|put|stick|pop|chuck|throw|bung|pencil(?:l?ed)?',
-  'keep an eye on|interested in|count me in',
+  'start (?:tracking|following)|keep an eye on|interested in|count me in',
   `(?:im|i am|ill be|i will be) ${TAKING_PART}|^${TAKING_PART}`,
   '(?:(?:want|like|love|plan|planning|going|decided) to|wanna|gonna|lets|ill) (?:do|run|ride|race)',
   'training for',
@@ -88,5 +89,6 @@ export const SHARED_SUBJECT = /\b(?:me and \w+|\w+ and (?:i|me))(?: (?:have|both
 
 export const RETRACTION = createPhrasePattern([
   'no wait|wait no|actually no|never ?mind|not yet|not really|scratch that|forget (?:it|that)|kidding|joking',
+  'but i (?:refuse|wont|disagree)$',
   '(?:no|not|dont)$',
 ]);

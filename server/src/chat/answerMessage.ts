@@ -2,7 +2,7 @@ import type { Sport } from '../races/raceSchemas.js';
 import { answerNumberStatement } from './answerNumberStatement.js';
 import { answerRaceIntent, answerRaceName } from './answerRaceIntent.js';
 import type { ChatContext, ChatResponse } from './chatTypes.js';
-import { type Refusal, parseMessage } from './parseMessage.js';
+import { type Intent, type Refusal, parseMessage } from './parseMessage.js';
 import type { RaceFinder } from './raceFinder.js';
 
 const REFUSAL_REPLIES: Record<Refusal, string> = {
@@ -20,12 +20,18 @@ const EXAMPLES: Record<Sport, string> = {
   ride: 'Try “add Mallorca 312”, “signed up for the Fred Whitton”, “drop Dirty Reiver” or “FTP 260”.',
 };
 
-export async function answerMessage(context: ChatContext, raceFinder: RaceFinder): Promise<ChatResponse> {
-  const intent = parseMessage(context.text);
+async function answerIntent(intent: Intent, context: ChatContext, raceFinder: RaceFinder): Promise<ChatResponse> {
   if (intent.type === 'refusal') return { text: REFUSAL_REPLIES[intent.refusal] };
-  if (intent.type === 'setNumber') return answerNumberStatement(intent.text, context);
+  if (intent.type === 'setNumber') {
+    const raceResponse = intent.alternative && (await answerIntent(intent.alternative, context, raceFinder));
+    return raceResponse?.proposedAction ? raceResponse : answerNumberStatement(intent.text, context);
+  }
   if (intent.type !== 'noAction') return answerRaceIntent(intent, context, raceFinder);
   return (
     (await answerRaceName(intent.text, context, raceFinder)) ?? { text: `${INTRODUCTION} ${EXAMPLES[context.sport]}` }
   );
+}
+
+export function answerMessage(context: ChatContext, raceFinder: RaceFinder): Promise<ChatResponse> {
+  return answerIntent(parseMessage(context.text), context, raceFinder);
 }

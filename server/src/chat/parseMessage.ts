@@ -26,11 +26,15 @@ export interface RaceIntent {
   isAboutSender: boolean;
 }
 
+interface NumberIntent {
+  type: 'setNumber';
+  text: string;
+  /** The other reading of a message such as "add the Threshold 10K". */
+  alternative?: Intent;
+}
+
 export type Intent =
-  | RaceIntent
-  | { type: 'setNumber'; text: string }
-  | { type: 'noAction'; text: string }
-  | { type: 'refusal'; refusal: Refusal };
+  RaceIntent | NumberIntent | { type: 'noAction'; text: string } | { type: 'refusal'; refusal: Refusal };
 
 interface ActionPhrase {
   type: RaceActionType;
@@ -87,18 +91,18 @@ function parseRaceIntent(text: string, firstPhrase: ActionPhrase, laterPhrases: 
   return { type, textBefore, textAfter, isAboutSender };
 }
 
-function parseNumberIntent(text: string): Intent {
+function parseNumberIntent(text: string, alternative: Intent | undefined): Intent {
   const statement = text.replace(/^no\b/, '');
   // "FTP is 250, not 260" corrects a value, but "FTP is not 260" gives none.
   const correction = statement.replace(REPLACED_VALUE, '');
   if (NEGATION.test(correction) || !/\d/.test(correction)) return createRefusal('negation');
-  return { type: 'setNumber', text: correction };
+  return { type: 'setNumber', text: correction, alternative };
 }
 
 function parseStatement(text: string): Intent | undefined {
-  if (findNumberKinds(text).length > 0) return parseNumberIntent(text);
   const [firstPhrase, ...laterPhrases] = findActionPhrases(text);
-  return firstPhrase && parseRaceIntent(text, firstPhrase, laterPhrases);
+  const raceIntent = firstPhrase && parseRaceIntent(text, firstPhrase, laterPhrases);
+  return findNumberKinds(text).length > 0 ? parseNumberIntent(text, raceIntent) : raceIntent;
 }
 
 export function parseMessage(message: string): Intent {

@@ -53,4 +53,4 @@ export const FILLER_WORDS = createWordSet(
 );
 
 /** Words that count when the race name has them and are ignored otherwise. */
-export const OPTIONAL_WORDS = createWordSet('race run ride sportive bike cycle cycling running city 1');
+export const OPTIONAL_WORDS = createWordSet('race run ride sportive bike cycle cycling running city ultra 1');

@@ -12,6 +12,7 @@ beforeAll(async () => {
   await insertRaces(server.database, [
     { id: 'spring-half', name: 'Spring Half' },
     { id: 'drop-zone', name: 'Drop Zone 10K' },
+    { id: 'threshold', name: 'Threshold 10K' },
     { id: 'frost', name: 'Frostbite Five', date: '2027-01-10' },
     { id: 'harbour', name: 'Harbour Night 10K', isCancelled: true },
   ]);
@@ -46,6 +47,10 @@ describe('chat replies', () => {
 
   it('accepts an action word inside a race name', async () => {
     expect((await sendMessage('add the drop zone 10k')).proposedAction).toEqual({ type: 'add', raceId: 'drop-zone' });
+  });
+
+  it('accepts the name of a number inside a race name', async () => {
+    expect((await sendMessage('add the threshold 10k')).proposedAction).toEqual({ type: 'add', raceId: 'threshold' });
   });
 
   it("lists the athlete's own sport first", async () => {
