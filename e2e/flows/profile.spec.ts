@@ -104,7 +104,8 @@ test('a runner adds ride numbers with 20 min power and keeps the run numbers', a
   await getField(page, '20 min power').fill('270');
   await pressButton(page, 'Save');
 
-  await expect(getButton(page, '20 min power history, 3.60 W/kg · Drives your predictions')).toBeVisible();
+  await expect(getButton(page, '20 min power history, Drives your predictions')).toBeVisible();
+  await expect(getButton(page, 'Edit 20 min power, 270 W, 3.60 W/kg')).toBeVisible();
   await page.getByRole('radio', { name: 'Run' }).click();
   await expect(getButton(page, 'Edit Threshold pace, 5:00 /km')).toBeVisible();
 });

@@ -16,11 +16,13 @@ interface EffectPreviewProps {
 }
 
 function describeEffect(before: Prediction | undefined, after: Prediction | undefined): string {
-  if (!after) return 'Enter a number to see its effect.';
-  if (!before) return 'This gives you a prediction.';
+  if (!after) return 'See the effect as you type';
+  if (!before) return 'This gives you a prediction';
 
   const changeSec = after.midSec - before.midSec;
   const changePoints = after.readiness - before.readiness;
+  if (changeSec === 0 && changePoints === 0) return 'No change so far';
+
   const time =
     changeSec === 0 ? 'Same time' : `${formatDuration(Math.abs(changeSec))} ${changeSec < 0 ? 'faster' : 'slower'}`;
   const readiness =
@@ -28,53 +30,51 @@ function describeEffect(before: Prediction | undefined, after: Prediction | unde
   return `${time}, ${readiness}`;
 }
 
-function PredictionLine(props: { label: string; prediction: Prediction | undefined; isAfter?: boolean }): ReactElement {
-  const { label, prediction, isAfter = false } = props;
+function PredictionLine({ prediction, isAfter = false }: { prediction?: Prediction; isAfter?: boolean }): ReactElement {
+  const label = isAfter ? 'After saving' : 'Now';
   const range = prediction ? formatDurationRange(prediction) : '–';
   const color = isAfter && prediction ? 'accent' : 'text';
   return (
-    <XStack
+    <YStack
       accessible
       role="img"
       aria-label={prediction ? `${label}: ${range}, readiness ${prediction.readiness}` : `${label}: no prediction`}
-      justifyContent="space-between"
-      gap="md"
     >
-      <YStack flex={1}>
-        <Text variant="label" color="text-secondary">
+      <XStack justifyContent="space-between" gap="sm">
+        <Text variant="label" color="text-secondary" flex={1}>
           {label}
         </Text>
-        <Text variant={isAfter ? 'subtitle' : 'heading'} color={color}>
+        <Text variant="label" color="text-secondary">
+          Readiness
+        </Text>
+      </XStack>
+      <XStack justifyContent="space-between" gap="sm">
+        <Text variant="heading" color={color} flex={1}>
           {range}
         </Text>
-      </YStack>
-      <YStack alignItems="flex-end" justifyContent="flex-end">
-        {!isAfter && (
-          <Text variant="label" color="text-secondary">
-            Readiness
-          </Text>
-        )}
-        <Text variant={isAfter ? 'subtitle' : 'heading'} color={color}>
+        <Text variant="heading" color={color}>
           {prediction?.readiness ?? '–'}
         </Text>
-      </YStack>
-    </XStack>
+      </XStack>
+    </YStack>
   );
 }
 
-/** A race's range and readiness before and after a change of numbers. */
+/** A race's range and readiness before and after a change. The summary comes first, to stay above the keyboard. */
 export function EffectPreview({ raceName, before, after }: EffectPreviewProps): ReactElement {
   return (
     <SummaryCard padding="lg" gap="sm">
-      <Text variant="overline" color="accent" numberOfLines={2}>
-        {raceName}
-      </Text>
-      <PredictionLine label="Now" prediction={before} />
+      <YStack>
+        <Text variant="overline" color="accent" numberOfLines={2}>
+          {raceName}
+        </Text>
+        <Text variant="subtitle" aria-live="polite">
+          {describeEffect(before, after)}
+        </Text>
+      </YStack>
       <Divider />
-      <PredictionLine label="After saving" prediction={after} isAfter />
-      <Text variant="caption" color="text-secondary" aria-live="polite">
-        {describeEffect(before, after)}
-      </Text>
+      <PredictionLine prediction={before} />
+      <PredictionLine prediction={after} isAfter />
     </SummaryCard>
   );
 }

@@ -15,7 +15,7 @@ export function EquivalentTimesCard({ paceSecPerKm }: { paceSecPerKm: number | u
   return (
     <SummaryCard>
       <Text variant="overline" color="accent">
-        {paceSecPerKm === undefined ? 'Your times' : 'Worth about this'} on a flat road
+        Your times on a flat road
       </Text>
       <XStack flexWrap="wrap" rowGap="md">
         {STANDARD_RUN_DISTANCES.map(({ label, distanceKm }, index) => {

@@ -36,7 +36,7 @@ export function MissingNumbersCard({ sport, previewRace }: { sport: Sport; previ
                 Add numbers to predict
               </Text>
               <Text variant="caption" color="text-secondary">
-                {formatCount(missingFields.length, 'number')} to go for your {sport} times and fit scores.
+                {formatCount(missingFields.length, 'number')} to go for {sport} predictions
               </Text>
             </YStack>
           </XStack>

@@ -6,13 +6,15 @@ import { FormTextField } from '../ui/FormTextField';
 
 interface NumberFieldProps {
   form: NumberForm;
-  input: { name: string; field: InputField };
+  input: { name: string; field: InputField; storedValue?: number };
   label: string;
+  isLabelHidden?: boolean;
   hint?: string;
   placeholder?: string;
 }
 
-export function NumberField({ form, input: { name, field }, ...textProps }: NumberFieldProps): ReactElement {
+export function NumberField({ form, input, ...textProps }: NumberFieldProps): ReactElement {
+  const { name, field, storedValue } = input;
   return (
     <FormTextField
       control={form.control}
@@ -23,7 +25,7 @@ export function NumberField({ form, input: { name, field }, ...textProps }: Numb
       keyboardType={field.keyboardType}
       mask={field.mask}
       returnKeyType="done"
-      selectTextOnFocus
+      selectTextOnFocus={storedValue !== undefined}
       isNumeral
       {...textProps}
     />

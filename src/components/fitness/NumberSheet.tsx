@@ -32,12 +32,19 @@ interface NumberSheetProps {
   onClose: () => void;
 }
 
+/** The sheet's title labels a single field. */
 function NumberFields({ form, inputs }: { form: NumberForm; inputs: NumberInput[] }): ReactElement | ReactElement[] {
   const [firstInput] = inputs;
-  if (firstInput?.kind === 'thresholdPace') return <PaceFields form={form} input={firstInput} />;
+  if (firstInput?.kind === 'thresholdPace') return <PaceFields form={form} input={firstInput} isLabelHidden />;
   if (firstInput?.kind === 'weeklyKm') return <WeekFields form={form} inputs={inputs} />;
   return inputs.map((input) => (
-    <NumberField key={input.name} form={form} input={input} label={getNumberLabel(input.kind, input.sport)} />
+    <NumberField
+      key={input.name}
+      form={form}
+      input={input}
+      label={getNumberLabel(input.kind, input.sport)}
+      isLabelHidden={inputs.length === 1}
+    />
   ));
 }
 

@@ -57,15 +57,27 @@ function RecentRaceFields({ form }: { form: NumberForm }): ReactElement {
   );
 }
 
+interface PaceFieldsProps {
+  form: NumberForm;
+  input: NumberInput;
+  isLabelHidden?: boolean;
+}
+
 /** Takes threshold pace as typed, or derives it from a recent race. */
-export function PaceFields({ form, input }: { form: NumberForm; input: NumberInput }): ReactElement {
+export function PaceFields({ form, input, isLabelHidden }: PaceFieldsProps): ReactElement {
   const isFromRace = form.texts.paceSource === 'race';
   return (
     <YStack gap="md">
       {isFromRace ? (
         <RecentRaceFields form={form} />
       ) : (
-        <NumberField form={form} input={input} label="Threshold pace" placeholder="m:ss" />
+        <NumberField
+          form={form}
+          input={input}
+          label="Threshold pace"
+          isLabelHidden={isLabelHidden}
+          placeholder="m:ss"
+        />
       )}
       <Button
         variant="soft"

@@ -1,8 +1,9 @@
-import { type ComponentProps, type ReactElement, useState } from 'react';
+import { type ReactElement, useState } from 'react';
 
 import { showSuccess } from '../../../hooks/feedback';
 import { useUnitSystem } from '../../../hooks/useAthlete';
 import { useToday } from '../../../hooks/useToday';
+import type { DisputeSubject } from '../../../lib/disputes/raceSubjects';
 import { getNumberLabel } from '../../../lib/fitness/numberLabels';
 import type { NumberTarget } from '../../../lib/forms/numberForm';
 import type { FitnessNumber } from '../../../lib/records';
@@ -25,7 +26,7 @@ interface EntrySheetsProps {
 export function EntrySheets({ entry, onCorrect, onClose }: EntrySheetsProps): ReactElement {
   const today = useToday();
   const unitSystem = useUnitSystem();
-  const [disputeSubject, setDisputeSubject] = useState<ComponentProps<typeof DisputeSheet>['subject']>();
+  const [disputeSubject, setDisputeSubject] = useState<DisputeSubject>();
 
   function renderActions(selectedEntry: FitnessNumber): ReactElement {
     const { id, kind, sport, weekStart } = selectedEntry;

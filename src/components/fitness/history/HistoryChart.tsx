@@ -10,10 +10,18 @@ import { formatNumberValue } from '../../../lib/fitness/numberLabels';
 import { LineChart } from '../../ui/LineChart';
 
 const MAX_DOTTED_POINT_COUNT = 16;
-/** The space below and above the line, as fractions of the span of its values. */
-const MARGIN = { below: 0.35, above: 0.1 };
+/** The space below the line, as a fraction of the span of its values. It keeps the line clear of the axis label. */
+const BOTTOM_MARGIN = 0.5;
 
-/** `points` are oldest first. A lower pace is drawn higher, so that up means fitter on every chart. */
+/** The values at the bottom and the top. A lower pace is drawn higher, so that up means fitter on every chart. */
+function getValueDomain(kind: FitnessNumberKind, values: number[]): [number, number] {
+  const min = Math.min(...values);
+  const max = Math.max(...values);
+  const margin = (max - min) * BOTTOM_MARGIN;
+  return kind === 'thresholdPace' ? [max + margin, min] : [Math.max(0, min - margin), max];
+}
+
+/** `points` are oldest first. */
 export function HistoryChart({
   kind,
   points,
@@ -31,13 +39,11 @@ export function HistoryChart({
   const describePoint = ({ date, value }: HistoryPoint): string =>
     `${formatValue(value)} on ${formatShortDate(date, today)}`;
   const getX = ({ date }: HistoryPoint): number => countDaysBetween(first.date, date);
-  const values = points.map(({ value }) => value);
-  const extremes = [Math.min(...values), Math.max(...values)];
-  const [bottom = 0, top = 0] = kind === 'thresholdPace' ? extremes.reverse() : extremes;
-  // A constant value is drawn level, halfway up.
-  const span = top - bottom;
-  const yDomain: [number, number] =
-    span === 0 ? [top - 1, top + 1] : [bottom - span * MARGIN.below, top + span * MARGIN.above];
+  const yDomain = getValueDomain(
+    kind,
+    points.map(({ value }) => value),
+  );
+  const isConstant = yDomain[0] === yDomain[1];
 
   return (
     <LineChart
@@ -48,9 +54,9 @@ export function HistoryChart({
         value: getX(point),
         label: formatShortDate(point.date, today),
       }))}
-      yTicks={[...new Set([bottom, top])].map((value) => ({ value, label: formatValue(value) }))}
+      yTicks={[...new Set(yDomain)].map((value) => ({ value, label: formatValue(value) }))}
       dots={points.length > MAX_DOTTED_POINT_COUNT ? 'ends' : 'all'}
-      height={156}
+      height={isConstant ? 84 : 156}
       summary={
         first === last
           ? `History: ${describePoint(last)}`

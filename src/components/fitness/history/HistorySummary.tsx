@@ -59,7 +59,7 @@ export function HistorySummary({ kind, rows, newestRow }: HistorySummaryProps): 
         <HistoryChart kind={kind} points={points} />
         {points.length === 1 && (
           <Text variant="caption" color="text-secondary">
-            Your trend appears here as you update it over the weeks.
+            Your trend builds with each update.
           </Text>
         )}
       </SummaryCard>

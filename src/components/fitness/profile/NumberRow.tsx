@@ -27,10 +27,12 @@ interface NumberRowProps extends SectionProps {
   kind: FitnessNumberKind;
   /** A further line below the title. */
   note?: string;
+  /** A small figure below the value. */
+  valueNote?: string;
 }
 
 /** One number of the profile. Its name opens the history, and its value the sheet. */
-export function NumberRow({ profile, kind, note, onEdit }: NumberRowProps): ReactElement {
+export function NumberRow({ profile, kind, note, valueNote, onEdit }: NumberRowProps): ReactElement {
   const { sport } = profile;
   const today = useToday();
   const unitSystem = useUnitSystem();
@@ -78,9 +80,16 @@ export function NumberRow({ profile, kind, note, onEdit }: NumberRowProps): Reac
           ))}
         </YStack>
       </Touchable>
-      <Touchable aria-label={`Edit ${label}, ${valueText}`} onPress={edit}>
+      <Touchable aria-label={[`Edit ${label}`, valueText, valueNote].filter(Boolean).join(', ')} onPress={edit}>
         <XStack paddingLeft="sm" paddingRight="gutter" gap="md" alignItems="center">
-          <Text variant="heading">{valueText}</Text>
+          <YStack alignItems="flex-end">
+            <Text variant="heading">{valueText}</Text>
+            {valueNote !== undefined && (
+              <Text variant="small" color="text-secondary">
+                {valueNote}
+              </Text>
+            )}
+          </YStack>
           <Icon name="edit-2" color="accent" size={18} />
         </XStack>
       </Touchable>

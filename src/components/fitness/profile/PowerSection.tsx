@@ -28,11 +28,9 @@ export function PowerSection(props: SectionProps): ReactElement {
 
   function renderRow(kind: PowerKind): ReactElement {
     const powerW = powerByKind[kind];
-    const notes = [
-      powerW !== undefined && massKg !== undefined && `${formatWattsPerKg(powerW, massKg)} W/kg`,
-      kind === predictingKind && 'Drives your predictions',
-    ];
-    return <NumberRow key={kind} {...props} kind={kind} note={notes.filter(Boolean).join(' · ')} />;
+    const ratio = powerW && massKg ? `${formatWattsPerKg(powerW, massKg)} W/kg` : undefined;
+    const note = kind === predictingKind ? 'Drives your predictions' : undefined;
+    return <NumberRow key={kind} {...props} kind={kind} note={note} valueNote={ratio} />;
   }
 
   return (

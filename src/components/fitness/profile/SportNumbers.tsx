@@ -39,7 +39,7 @@ export function SportNumbers(): ReactElement {
         {profile.summary && <StillCorrectBanner profile={profile} />}
       </YStack>
       {profile.lastEnteredAt === undefined ? (
-        <YStack height={16} />
+        <YStack paddingTop="lg" />
       ) : (
         <>
           <SpeedSection profile={profile} onEdit={setTarget} />
