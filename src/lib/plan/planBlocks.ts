@@ -7,7 +7,7 @@ export const PLAN_BLOCK_LABELS: Record<PlanBlockKind, string> = {
   recovery: 'Recovery',
 };
 
-export function countBlockDays({ start, end }: PlanBlock): number {
+export function countBlockDays({ start, end }: Pick<PlanBlock, 'start' | 'end'>): number {
   return countDaysBetween(start, end) + 1;
 }
 

@@ -1,0 +1,36 @@
+import { router } from 'expo-router';
+import type { ReactElement } from 'react';
+
+import { useUnitSystem } from '../../hooks/useAthlete';
+import { useTier } from '../../hooks/useTier';
+import { describeTarget, getRaceTarget } from '../../lib/plan/raceTarget';
+import type { TrackedRaceView } from '../../lib/tracking/trackedRaceView';
+import { formatDuration } from '../../lib/units/duration';
+import { Badge } from '../ui/Badge';
+import { IconTile } from '../ui/IconTile';
+import { ListRow } from '../ui/ListRow';
+
+export function openTarget(raceId: string): void {
+  router.navigate({ pathname: '/target/[raceId]', params: { raceId } });
+}
+
+/** Opens the race-day target of an active race, or of a completed one that had a target. Renders nothing otherwise. */
+export function TargetRow({ view }: { view: TrackedRaceView }): ReactElement | null {
+  const unitSystem = useUnitSystem();
+  const isLocked = useTier() === 'free';
+  const hasCompletedTarget = view.result !== undefined && view.trackedRace.targetSec !== undefined;
+  if (!view.isActive && !hasCompletedTarget) return null;
+
+  const target = isLocked ? undefined : getRaceTarget(view);
+  return (
+    <ListRow
+      title="Race-day target"
+      caption={target ? describeTarget(view.race, target, unitSystem) : 'A time and splits to race to'}
+      value={target && formatDuration(target.targetSec)}
+      leading={<IconTile icon="crosshair" />}
+      trailing={isLocked && <Badge label="Season" icon="lock" />}
+      actionIcon="chevron-right"
+      onPress={() => openTarget(view.race.id)}
+    />
+  );
+}

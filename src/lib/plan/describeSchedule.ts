@@ -1,0 +1,43 @@
+import { formatDateRange, formatRaceDate, formatShortDate } from '../dates/formatDate';
+import { formatCount } from '../units/decimal';
+import { countBlockDays, PLAN_BLOCK_LABELS } from './planBlocks';
+import type { ScheduleEntry, ScheduleEntryKind, SeasonSchedule } from './seasonSchedule';
+
+export const SCHEDULE_ENTRY_LABELS: Record<ScheduleEntryKind, string> = {
+  ...PLAN_BLOCK_LABELS,
+  peak: 'Peak race',
+  focus: 'Focus race',
+  unplanned: 'Free training',
+};
+
+export function isRaceDay({ kind }: ScheduleEntry): boolean {
+  return kind === 'peak' || kind === 'focus';
+}
+
+/** The two lines of the entry's row in the plan. */
+export function describeEntry(entry: ScheduleEntry, today: string): { title: string; caption: string } {
+  const { kind, start, end, race } = entry;
+  const label = SCHEDULE_ENTRY_LABELS[kind];
+  if (isRaceDay(entry)) {
+    return { title: race.name, caption: `${label} · ${start === today ? 'Today' : formatRaceDate(race, today)}` };
+  }
+  const dates = formatDateRange(start, end, today);
+  return { title: label, caption: kind === 'recovery' ? `${dates} · after ${race.name}` : dates };
+}
+
+/** Today's entry and the one that follows it. */
+export function describeToday(schedule: SeasonSchedule, today: string): { title: string; caption: string } {
+  const current = schedule.currentEntry;
+  const next = schedule.entries[1];
+  const dayCount = countBlockDays(current);
+  const title = isRaceDay(current)
+    ? `Race day · ${current.race.name}`
+    : `${SCHEDULE_ENTRY_LABELS[current.kind]} · ${dayCount === 1 ? 'last day' : `${formatCount(dayCount, 'day')} left`}`;
+  if (next === undefined) return { title, caption: 'Then choose your next peak race' };
+
+  const date = formatShortDate(next.start, today);
+  const nextText = isRaceDay(next)
+    ? `${next.race.name} on ${date}`
+    : `${SCHEDULE_ENTRY_LABELS[next.kind].toLowerCase()} from ${date}`;
+  return { title, caption: `Next: ${nextText}` };
+}
