@@ -18,7 +18,8 @@ export function createRequestLogger(logger: Logger): RequestHandler {
     quietReqLogger: true,
     quietResLogger: true,
     wrapSerializers: false,
-    serializers: { err: serializeError },
+    // pino-http serializes the whole request for a child logger even in quiet mode, unless told to drop it.
+    serializers: { err: serializeError, req: () => undefined, res: () => undefined },
     customSuccessObject: describeRequest,
     customErrorObject: (request, response, _error, value: { responseTime: number }) =>
       describeRequest(request, response, value),

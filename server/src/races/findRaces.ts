@@ -1,7 +1,8 @@
 import { and, desc, sql, type SQL, type SQLWrapper } from 'drizzle-orm';
+import { toSnakeCase } from 'drizzle-orm/casing';
 
 import { runTransaction, type Database, type Queryable } from '../database/Database.js';
-import { raceColumns, toRace } from './raceRows.js';
+import { raceColumns, toRace, type RaceRow } from './raceRows.js';
 import type { Race } from './raceSchemas.js';
 import { races } from './tables.js';
 
@@ -18,13 +19,17 @@ interface RaceSelection {
   limit: number;
 }
 
+const selectList = sql.raw(
+  Object.keys(raceColumns)
+    .map((name) => `${toSnakeCase(name)} AS "${name}"`)
+    .join(', '),
+);
+
+/** Uses the driver's rows directly, because Drizzle's mapping of each cell dominates the time of a search. */
 export async function findRaces(database: Queryable, { where, orderBy, limit }: RaceSelection): Promise<Race[]> {
-  const rows = await database
-    .select(raceColumns)
-    .from(races)
-    .where(where)
-    .orderBy(...orderBy.map((term) => term.getSQL()))
-    .limit(limit);
+  const { rows } = await database.execute<RaceRow>(
+    sql`SELECT ${selectList} FROM ${races} WHERE ${where ?? true} ORDER BY ${sql.join(orderBy, sql`, `)} LIMIT ${limit}`,
+  );
   return rows.map(toRace);
 }
 

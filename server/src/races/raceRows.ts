@@ -24,7 +24,9 @@ export const raceColumns = {
   isCancelled: races.isCancelled,
 };
 
-export function toRace(row: Pick<typeof races.$inferSelect, keyof typeof raceColumns>): Race {
+export type RaceRow = Pick<typeof races.$inferSelect, keyof typeof raceColumns>;
+
+export function toRace(row: RaceRow): Race {
   return {
     id: row.id,
     seriesId: row.seriesId ?? undefined,

@@ -1,4 +1,4 @@
-import { and, eq, gt, inArray } from 'drizzle-orm';
+import { and, eq, gt, sql } from 'drizzle-orm';
 
 import type { Queryable } from '../database/Database.js';
 import type { SyncRecord, SyncResponse } from './contract.js';
@@ -7,23 +7,34 @@ import { syncRecords } from './tables.js';
 const MAX_BATCH_RECORD_COUNT = 500;
 const MAX_BATCH_BYTE_COUNT = 512 * 1024;
 
-function toSyncRecord({ type, id, updatedAt, data }: typeof syncRecords.$inferSelect): SyncRecord {
+type RecordRow = Omit<typeof syncRecords.$inferSelect, 'accountId' | 'version'>;
+
+function toSyncRecord({ type, id, updatedAt, data }: RecordRow): SyncRecord {
   // `data` was validated against `type` when it was stored.
   return { type, id, updatedAt: updatedAt.toISOString(), data: data ?? undefined } as SyncRecord;
 }
 
-/** Returns at least the stored records that have the type and id of one of `keys`. */
+/** Returns the stored records that have the type and id of one of `keys`. */
 export async function readRecords(
   database: Queryable,
   accountId: string,
   keys: Pick<SyncRecord, 'type' | 'id'>[],
 ): Promise<SyncRecord[]> {
-  const types = [...new Set(keys.map((key) => key.type))];
-  const ids = keys.map((key) => key.id);
-  const rows = await database
+  const types = sql.param(keys.map((key) => key.type));
+  const ids = sql.param(keys.map((key) => key.id));
+  // LIMIT forces one index lookup per key. With a plain join, PostgreSQL can scan the whole account for each batch.
+  const match = database
     .select()
     .from(syncRecords)
-    .where(and(eq(syncRecords.accountId, accountId), inArray(syncRecords.type, types), inArray(syncRecords.id, ids)));
+    .where(
+      and(eq(syncRecords.accountId, accountId), eq(syncRecords.type, sql`keys.type`), eq(syncRecords.id, sql`keys.id`)),
+    )
+    .limit(1)
+    .as('match');
+  const rows = await database
+    .select({ type: match.type, id: match.id, updatedAt: match.updatedAt, data: match.data })
+    .from(sql`unnest(${types}::text[], ${ids}::text[]) AS keys (type, id)`)
+    .crossJoinLateral(match);
   return rows.map(toSyncRecord);
 }
 
