@@ -18,7 +18,7 @@ export interface DayMark {
   description: string;
 }
 
-interface MonthCalendarProps extends Pick<CalendarProps, 'initialDate' | 'minDate' | 'maxDate'> {
+interface MonthCalendarProps extends Pick<CalendarProps, 'initialDate' | 'minDate' | 'maxDate' | 'onMonthChange'> {
   getDayMark: (date: string) => DayMark | undefined;
   /** Without it the days cannot be pressed. */
   onSelectDate?: (date: string) => void;

@@ -2,8 +2,6 @@ import type { Entitlement } from '../../api/schema.generated';
 import { toCalendarDate } from '../dates/calendarDate';
 import { formatShortDate } from '../dates/formatDate';
 
-export const FREE_MONTHLY_ALERT_LIMIT = 5;
-
 export type SubscriptionState = 'free' | 'season' | 'verifying' | 'ended';
 
 interface SubscriptionSummary {

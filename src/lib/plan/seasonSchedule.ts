@@ -1,7 +1,12 @@
-import type { Race, RaceRole } from '../../api/schema.generated';
+import { daysInWeek } from 'date-fns/constants';
+
+import type { Race, RaceRole, Sport } from '../../api/schema.generated';
 import { addCalendarDays, compareStrings } from '../dates/calendarDate';
 import type { TrackedRaceView } from '../tracking/trackedRaceView';
 import { buildSeasonPlan, countTaperDaysLost, type PlanBlockKind, type PlanRace } from './buildSeasonPlan';
+
+export const EXAMPLE_WEEK_COUNT = 12;
+const EXAMPLE_DISTANCE_KM: Record<Sport, number> = { run: 21.1, ride: 100 };
 
 export type KeyRole = Exclude<RaceRole, 'none'>;
 export type ScheduleRace = PlanRace & Pick<Race, 'name' | 'isEstimated'>;
@@ -47,11 +52,7 @@ function fillGaps(entries: ScheduleEntry[], today: string): ScheduleEntry[] {
 }
 
 /** Undefined once the last recovery is over. */
-export function buildSchedule(
-  today: string,
-  peakRace: ScheduleRace,
-  focusRace?: ScheduleRace,
-): SeasonSchedule | undefined {
+function buildSchedule(today: string, peakRace: ScheduleRace, focusRace?: ScheduleRace): SeasonSchedule | undefined {
   const inputs = { today, peakRace, focusRace };
   const blocks = buildSeasonPlan(inputs).map(({ raceId, ...block }): ScheduleEntry => {
     return { ...block, race: raceId === focusRace?.id ? focusRace : peakRace };
@@ -82,4 +83,11 @@ export function buildPreviewSchedule(views: TrackedRaceView[], today: string): S
   const candidates = listRoleCandidates(views, today);
   const peakRace = (candidates.find(({ trackedRace }) => trackedRace.isGoal) ?? candidates.at(-1))?.race;
   return peakRace && buildSchedule(today, peakRace, candidates.find(({ race }) => race.date < peakRace.date)?.race);
+}
+
+/** For the locked preview of an athlete who tracks no upcoming race. */
+export function buildExampleSchedule(sport: Sport, today: string): SeasonSchedule | undefined {
+  const date = addCalendarDays(today, EXAMPLE_WEEK_COUNT * daysInWeek);
+  const distanceKm = EXAMPLE_DISTANCE_KM[sport];
+  return buildSchedule(today, { id: 'example', name: 'Your big day', date, sport, distanceKm, isEstimated: false });
 }

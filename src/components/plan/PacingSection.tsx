@@ -1,0 +1,60 @@
+import type { ReactElement } from 'react';
+import { YStack } from 'tamagui';
+
+import type { SplitStrategy } from '../../api/schema.generated';
+import { runTrackingAction } from '../../hooks/runTrackingAction';
+import type { RaceTarget } from '../../lib/plan/raceTarget';
+import type { TrackedRaceView } from '../../lib/tracking/trackedRaceView';
+import { setRaceTarget } from '../../store/trackingActions';
+import { Banner } from '../ui/Banner';
+import { Divider } from '../ui/Divider';
+import { SectionHeader } from '../ui/SectionHeader';
+import { SegmentedControl } from '../ui/SegmentedControl';
+import { Text } from '../ui/Text';
+import { SplitChart } from './SplitChart';
+import { SplitTable } from './SplitTable';
+
+const STRATEGY_OPTIONS = [
+  { value: 'even', label: 'Even splits' },
+  { value: 'negative', label: 'Negative splits' },
+] as const;
+
+const STRATEGY_CAPTIONS: Record<SplitStrategy, string> = {
+  even: 'Hold one pace throughout',
+  negative: 'Start easier, finish faster',
+};
+
+export function PacingSection({ view, target }: { view: TrackedRaceView; target: RaceTarget }): ReactElement {
+  const { race, isActive, prediction } = view;
+  return (
+    <>
+      <SectionHeader title="Pacing">
+        <Text variant="caption" color="text-secondary">
+          {STRATEGY_CAPTIONS[target.strategy]}
+        </Text>
+      </SectionHeader>
+      <YStack paddingHorizontal="gutter" paddingBottom="lg" gap="md">
+        {isActive && (
+          <SegmentedControl
+            label="Pacing"
+            options={STRATEGY_OPTIONS}
+            value={target.strategy}
+            onChange={(splitStrategy) => runTrackingAction(() => setRaceTarget(race.id, { splitStrategy }))}
+          />
+        )}
+        <SplitChart sport={race.sport} target={target} />
+      </YStack>
+      <SplitTable sport={race.sport} splits={target.splits} />
+      <Divider />
+      {isActive && prediction?.limiter === 'climbing' && (
+        <YStack paddingHorizontal="gutter" paddingTop="lg">
+          <Banner
+            icon="trending-up"
+            tone="neutral"
+            message="Splits go by distance. This course climbs, so expect to lose time uphill and win some back downhill."
+          />
+        </YStack>
+      )}
+    </>
+  );
+}

@@ -1,0 +1,75 @@
+import { type ReactElement, useState } from 'react';
+import { XStack, YStack } from 'tamagui';
+
+import { useToday } from '../../hooks/useToday';
+import { useActiveRaces } from '../../hooks/useTrackedRaces';
+import { isRaceDay, SCHEDULE_ENTRY_LABELS } from '../../lib/plan/describeSchedule';
+import { findBlockOnDate } from '../../lib/plan/planBlocks';
+import { listRoleCandidates, type ScheduleEntry } from '../../lib/plan/seasonSchedule';
+import { toneColors } from '../../theme/palettes';
+import { type DayMark, MonthCalendar } from '../ui/MonthCalendar';
+import { Text } from '../ui/Text';
+import { ENTRY_APPEARANCE } from './entryAppearance';
+import { PlanEntryList } from './PlanEntryList';
+
+const KEY_RACE_MARK: DayMark = { background: 'text', foreground: 'background', description: 'Peak or focus race' };
+const OTHER_RACE_MARK: DayMark = { background: 'accent', foreground: 'background', description: 'Other race' };
+
+function buildBlockMark(kind: ScheduleEntry['kind']): DayMark {
+  return { ...toneColors[ENTRY_APPEARANCE[kind].tone], description: SCHEDULE_ENTRY_LABELS[kind] };
+}
+
+const LEGEND_MARKS = [...(['build', 'taper', 'recovery'] as const).map(buildBlockMark), KEY_RACE_MARK, OTHER_RACE_MARK];
+
+export function PlanCalendar({ entries }: { entries: ScheduleEntry[] }): ReactElement {
+  const today = useToday();
+  const [month, setMonth] = useState(today.slice(0, 7));
+  const upcomingViews = listRoleCandidates(useActiveRaces(), today);
+  const monthEntries = entries.filter(({ start, end }) => start.slice(0, 7) <= month && month <= end.slice(0, 7));
+
+  function getDayMark(date: string): DayMark | undefined {
+    const entry = findBlockOnDate(entries, date);
+    if (entry && isRaceDay(entry)) {
+      return { ...KEY_RACE_MARK, description: `${SCHEDULE_ENTRY_LABELS[entry.kind]}, ${entry.race.name}` };
+    }
+    const otherRace = upcomingViews.find(({ race }) => race.date === date)?.race;
+    if (otherRace) return { ...OTHER_RACE_MARK, description: otherRace.name };
+    return entry && buildBlockMark(entry.kind);
+  }
+
+  return (
+    <>
+      <YStack paddingHorizontal="gutter" paddingBottom="lg" gap="md">
+        <MonthCalendar
+          initialDate={today}
+          getDayMark={getDayMark}
+          onMonthChange={({ dateString }) => setMonth(dateString.slice(0, 7))}
+        />
+        <XStack columnGap="lg" rowGap="xs" flexWrap="wrap">
+          {LEGEND_MARKS.map((mark) => (
+            <LegendItem key={mark.description} mark={mark} />
+          ))}
+        </XStack>
+      </YStack>
+      <PlanEntryList entries={monthEntries} />
+    </>
+  );
+}
+
+function LegendItem({ mark: { background, foreground, description } }: { mark: DayMark }): ReactElement {
+  return (
+    <XStack alignItems="center" gap="xs">
+      <YStack
+        width={14}
+        height={14}
+        borderRadius="xs"
+        borderWidth={1}
+        borderColor={foreground}
+        backgroundColor={background}
+      />
+      <Text variant="caption" color="text-secondary">
+        {description}
+      </Text>
+    </XStack>
+  );
+}

@@ -1,0 +1,60 @@
+import type { ReactElement } from 'react';
+import { XStack, YStack } from 'tamagui';
+
+import { useToday } from '../../hooks/useToday';
+import { describeEntry, isRaceDay } from '../../lib/plan/describeSchedule';
+import { countBlockDays } from '../../lib/plan/planBlocks';
+import type { ScheduleEntry } from '../../lib/plan/seasonSchedule';
+import { Icon } from '../ui/Icon';
+import { ListRow } from '../ui/ListRow';
+import { Text } from '../ui/Text';
+import { ENTRY_APPEARANCE } from './entryAppearance';
+import { openTarget } from './TargetRow';
+
+const MARKER_WIDTH = 16;
+
+/** One row per block and race day. A race day opens the race's target. */
+export function PlanEntryList({ entries }: { entries: ScheduleEntry[] }): ReactElement {
+  return (
+    <YStack>
+      {entries.map((entry) => (
+        <PlanEntryRow key={`${entry.kind} ${entry.start}`} entry={entry} />
+      ))}
+    </YStack>
+  );
+}
+
+function PlanEntryRow({ entry }: { entry: ScheduleEntry }): ReactElement {
+  const text = describeEntry(entry, useToday());
+  const { icon, color } = ENTRY_APPEARANCE[entry.kind];
+  if (isRaceDay(entry)) {
+    return (
+      <YStack backgroundColor="inset">
+        <ListRow
+          {...text}
+          titleVariant="heading"
+          leading={<Icon name={icon} size={MARKER_WIDTH} />}
+          actionIcon="chevron-right"
+          accessibilityLabel={`Race-day target for ${text.title}, ${text.caption}`}
+          onPress={() => openTarget(entry.race.id)}
+        />
+      </YStack>
+    );
+  }
+
+  const dayCount = countBlockDays(entry);
+  const marker = (
+    <XStack width={MARKER_WIDTH} alignSelf="stretch" justifyContent="center">
+      <YStack width={6} borderRadius="full" backgroundColor={color} />
+    </XStack>
+  );
+  const length = (
+    <XStack alignItems="baseline" gap="xs">
+      <Text variant="subtitle">{dayCount}</Text>
+      <Text variant="caption" color="text-secondary">
+        {dayCount === 1 ? 'day' : 'days'}
+      </Text>
+    </XStack>
+  );
+  return <ListRow {...text} titleVariant="heading" leading={marker} trailing={length} />;
+}

@@ -1,0 +1,73 @@
+import { router } from 'expo-router';
+import type { ReactElement } from 'react';
+import { YStack } from 'tamagui';
+
+import { runTrackingAction } from '../../hooks/runTrackingAction';
+import { useToday } from '../../hooks/useToday';
+import { useActiveRaces } from '../../hooks/useTrackedRaces';
+import { findRoleView, type KeyRole, listRoleCandidates } from '../../lib/plan/seasonSchedule';
+import { setRaceRole } from '../../store/trackingActions';
+import { BottomSheet } from '../ui/BottomSheet';
+import { Button } from '../ui/Button';
+import { SheetContent } from '../ui/SheetContent';
+import { RaceChoiceRow } from './RaceChoiceRow';
+
+const ROLE_DESCRIPTIONS: Record<KeyRole, string> = {
+  peak: 'The race that matters most. You build towards it, taper before it and recover after it.',
+  focus: 'A second race to give a hard effort. You train through it, then take days to recover.',
+};
+
+interface RoleSheetProps {
+  /** The sheet is open while this is defined. */
+  role: KeyRole | undefined;
+  onClose: () => void;
+}
+
+export function RoleSheet({ role, onClose }: RoleSheetProps): ReactElement {
+  return (
+    <BottomSheet isOpen={role !== undefined} onClose={onClose} label="Choose a race">
+      {role && <RoleChoices role={role} onClose={onClose} />}
+    </BottomSheet>
+  );
+}
+
+function RoleChoices({ role, onClose }: { role: KeyRole; onClose: () => void }): ReactElement {
+  const views = useActiveRaces();
+  const candidates = listRoleCandidates(views, useToday());
+  const holder = findRoleView(views, role);
+
+  function clearRole(raceId: string): void {
+    onClose();
+    runTrackingAction(() => setRaceRole(raceId, 'none'), `No longer your ${role} race`);
+  }
+
+  function openSearch(): void {
+    onClose();
+    router.dismissTo('/search');
+  }
+
+  const footer = (
+    <>
+      {holder && <Button label={`No ${role} race`} variant="soft" flex={1} onPress={() => clearRole(holder.race.id)} />}
+      <Button label="Find a race" variant="soft" flex={1} onPress={openSearch} />
+    </>
+  );
+  return (
+    <SheetContent title={`Choose your ${role} race`} description={ROLE_DESCRIPTIONS[role]} footer={footer} isFullWidth>
+      <YStack role="radiogroup" aria-label="Your upcoming races">
+        {candidates.map((view) => (
+          <RaceChoiceRow
+            key={view.race.id}
+            role="radio"
+            view={view}
+            isChecked={view === holder}
+            onPress={() => {
+              onClose();
+              runTrackingAction(() => setRaceRole(view.race.id, role), `Set as your ${role} race`);
+            }}
+          />
+        ))}
+      </YStack>
+    </SheetContent>
+  );
+}
