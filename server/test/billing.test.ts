@@ -31,7 +31,7 @@ describe('entitlement', () => {
 
     server.setNow('2027-02-11T00:00:00.000Z');
 
-    expect(await getEntitlement(request)).toEqual({ tier: 'free' });
+    expect(await getEntitlement(request)).toEqual({ tier: 'free', expiresAt: '2027-02-11T00:00:00.000Z' });
   });
 
   it('returns to free after a verified receipt with a past expiry', async () => {
@@ -40,7 +40,7 @@ describe('entitlement', () => {
 
     const response = await submitReceipt(request, 'dev-season:2027-01-01T00:00:00.000Z');
 
-    expect(response.body).toEqual({ tier: 'free' });
+    expect(response.body).toEqual({ tier: 'free', expiresAt: '2027-01-01T00:00:00.000Z' });
   });
 
   it('is unchanged by a rejected receipt', async () => {

@@ -2,7 +2,7 @@ import type { Race } from '../../src/races/raceSchemas.js';
 import type { SyncRecord } from '../../src/sync/contract.js';
 import { summarizeTraining } from './buildTrainingRecords.js';
 import type { RecordData, SeedAthlete, SeedPastRace, SeedUpcomingRace } from './SeedAthlete.js';
-import { getSundayNoon, toCalendarDate } from './seedDates.js';
+import { getSundayNoon, toLocalDate } from './seedDates.js';
 
 const TRACKED_WEEKS_AGO = 14;
 
@@ -26,7 +26,7 @@ export function buildUpcomingRaceRecord({ seriesId, ...state }: SeedUpcomingRace
 
 /** The id contains the date, so athletes seeded in different weeks each keep the edition that they raced. */
 export function buildPastRace({ race, weeksAgo }: SeedPastRace, now: Date): Race {
-  const date = toCalendarDate(getSundayNoon(now, weeksAgo));
+  const date = toLocalDate(getSundayNoon(now, weeksAgo));
   const id = `${race.name.toLowerCase().replaceAll(' ', '-')}-${date}`;
   return { ...race, id, date, countryCode: 'GB', registrationUrlOpen: false, isEstimated: false, isCancelled: false };
 }

@@ -4,7 +4,7 @@ import type { Race } from '../../src/races/raceSchemas.js';
 import { fitnessNumberKindSchema } from '../../src/sync/athleteSchemas.js';
 import type { SyncRecord } from '../../src/sync/contract.js';
 import type { RecordData, SeedAthlete, SeedTraining, SingleValueKind } from './SeedAthlete.js';
-import { getSundayNoon, getWeekStart, toCalendarDate } from './seedDates.js';
+import { getSundayNoon, getWeekStart, toLocalDate } from './seedDates.js';
 
 const SINGLE_VALUE_KINDS = fitnessNumberKindSchema.exclude(['weeklyKm']).options;
 const AVERAGED_WEEK_COUNT = 4;
@@ -19,7 +19,7 @@ function buildNumberRecord(data: Omit<RecordData<'fitnessNumber'>, 'source'>): S
 export function buildNumberRecords({ sport, weeklyKm, history }: SeedTraining, now: Date): SyncRecord[] {
   const weeklyRecords = weeklyKm.map((value, index) => {
     const weeksAgo = weeklyKm.length - index;
-    const weekStart = toCalendarDate(getWeekStart(now, weeksAgo));
+    const weekStart = toLocalDate(getWeekStart(now, weeksAgo));
     const enteredAt = getSundayNoon(now, weeksAgo).toISOString();
     return buildNumberRecord({ kind: 'weeklyKm', sport, value, weekStart, enteredAt });
   });
@@ -62,7 +62,7 @@ export function buildReadinessRecords(athlete: SeedAthlete, goalRace: Race, now:
     const volumePoints = 50 * Math.min(1, avgWeeklyKm / (1.5 * goalRace.distanceKm));
     const longestPoints = 30 * Math.min(1, longestKm / (0.75 * goalRace.distanceKm));
     const sunday = getSundayNoon(now, weeksAgo);
-    const date = toCalendarDate(sunday);
+    const date = toLocalDate(sunday);
     return {
       type: 'readinessPoint',
       id: `${goalRace.id}:${date}`,

@@ -9,6 +9,6 @@ export function getSundayNoon(now: Date, weeksAgo: number): Date {
   return set(addDays(getWeekStart(now, weeksAgo), 6), { hours: 12 });
 }
 
-export function toCalendarDate(date: Date): string {
+export function toLocalDate(date: Date): string {
   return format(date, 'yyyy-MM-dd');
 }

@@ -19,7 +19,7 @@ import { rider } from './rider.js';
 import { runner } from './runner.js';
 import { season } from './season.js';
 import type { SeedAthlete, SeedDispute } from './SeedAthlete.js';
-import { getSundayNoon, toCalendarDate } from './seedDates.js';
+import { getSundayNoon, toLocalDate } from './seedDates.js';
 
 const ATHLETE_BY_NAME = new Map(Object.entries({ runner, rider, season }));
 const SEASON_REMAINING_MONTHS = 8;
@@ -31,7 +31,7 @@ async function loadNextEditions(
 ): Promise<(seriesId: string) => Race> {
   const seriesIds = athlete.upcomingRaces.map(({ seriesId }) => seriesId);
   const editions = await findRaces(database, {
-    where: and(inArray(races.seriesId, seriesIds), gt(races.date, toCalendarDate(now))),
+    where: and(inArray(races.seriesId, seriesIds), gt(races.date, toLocalDate(now))),
     orderBy: [races.date],
     limit: 100,
   });

@@ -6,14 +6,15 @@ import type { Entitlement } from './contract.js';
 import type { VerifiedPurchase } from './ReceiptVerifier.js';
 import { purchases } from './tables.js';
 
+/** After Season has ended, `expiresAt` is when it ended. */
 export async function getEntitlement(database: Queryable, accountId: string, now: Date): Promise<Entitlement> {
   const [row] = await database
     .select({ expiresAt: max(purchases.expiresAt) })
     .from(purchases)
     .where(eq(purchases.accountId, accountId));
 
-  if (!row?.expiresAt || row.expiresAt <= now) return { tier: 'free' };
-  return { tier: 'season', expiresAt: row.expiresAt.toISOString() };
+  if (!row?.expiresAt) return { tier: 'free' };
+  return { tier: row.expiresAt > now ? 'season' : 'free', expiresAt: row.expiresAt.toISOString() };
 }
 
 /** Stores the current expiry of `purchase`, unless the purchase belongs to another account. */

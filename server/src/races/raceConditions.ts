@@ -32,7 +32,7 @@ export const mainSurface = sql`CASE
 
 type SqlCoordinates = Record<keyof Coordinates, number | SQLWrapper>;
 
-export interface RaceFilter {
+interface RaceFilter {
   sport?: Sport;
   band?: DistanceBand;
   surface?: SurfaceKind;
