@@ -1,4 +1,5 @@
 import { z } from 'zod';
+
 import type { Endpoints } from '../http/Endpoint.js';
 import {
   createTextSchema,

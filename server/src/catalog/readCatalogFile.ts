@@ -1,5 +1,6 @@
 import { stat } from 'node:fs/promises';
 import { extname } from 'node:path';
+
 import { CatalogFileError } from './CatalogFileError.js';
 import {
   type CatalogRace,

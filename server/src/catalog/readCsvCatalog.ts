@@ -1,5 +1,6 @@
 import { createReadStream } from 'node:fs';
 import { CsvError, parse } from 'csv-parse';
+
 import { CatalogFileError } from './CatalogFileError.js';
 import type { CatalogRecord, CatalogSource, RecordIssue } from './catalogRace.js';
 import { CSV_COLUMNS, type CsvColumn, findCsvColumn, parseColumnValue } from './csvColumns.js';

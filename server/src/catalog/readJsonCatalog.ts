@@ -1,5 +1,6 @@
 import { createReadStream } from 'node:fs';
 import { JSONParser, TokenParserError, TokenizerError } from '@streamparser/json';
+
 import { CatalogFileError } from './CatalogFileError.js';
 import { type CatalogRecord, type CatalogSource, type RecordIssue, catalogRaceSchema } from './catalogRace.js';
 import { CSV_COLUMNS, parseColumnValue } from './csvColumns.js';

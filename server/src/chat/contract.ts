@@ -1,4 +1,5 @@
 import { z } from 'zod';
+
 import type { Endpoints } from '../http/Endpoint.js';
 import { createTextSchema, dateSchema, idSchema, latitudeSchema, longitudeSchema } from '../http/fieldSchemas.js';
 import { raceSchema, sportSchema } from '../races/raceSchemas.js';
