@@ -9,6 +9,7 @@ export interface PushMessage {
 
 export interface Push {
   requestPermission(): Promise<PushPermission>;
+  /** Must not prompt, because it runs at each start. Without the permission it reports `unavailable`. */
   register(): Promise<PushRegistration>;
   /** Returns the function that removes `listener`. */
   onReceive(listener: (message: PushMessage) => void): () => void;

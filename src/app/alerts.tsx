@@ -1,0 +1,44 @@
+import { type ReactElement, useState } from 'react';
+
+import { AlertList } from '../components/alerts/AlertList';
+import { AlertSheet } from '../components/alerts/AlertSheet';
+import { AlertsPlaceholder } from '../components/alerts/AlertsPlaceholder';
+import { BackBar } from '../components/ui/BackBar';
+import { IconButton } from '../components/ui/IconButton';
+import { Screen } from '../components/ui/Screen';
+import { ScreenHeader } from '../components/ui/ScreenHeader';
+import { useAlertRefresh, useAlerts } from '../hooks/useAlerts';
+import { useAthlete } from '../hooks/useAthlete';
+import { type AlertDraft, buildSearchAlertDraft } from '../lib/alerts/alertDraft';
+import { getHomePoint } from '../lib/search/coordinates';
+
+export default function AlertsRoute(): ReactElement {
+  const athlete = useAthlete();
+  const { alerts, sentMatches, pausedMatches, usage } = useAlerts();
+  const refresh = useAlertRefresh();
+  const [draft, setDraft] = useState<AlertDraft>();
+
+  const hasList = usage !== undefined && alerts.length + sentMatches.length + pausedMatches.length > 0;
+  const header = <ScreenHeader overline="New races for you" title="Alerts" isBelowBackBar />;
+  const openNewAlert = (): void =>
+    setDraft(buildSearchAlertDraft({ sport: athlete.sport, query: '' }, getHomePoint(athlete)));
+
+  return (
+    <>
+      <Screen
+        isScrollable={!hasList}
+        header={<BackBar actions={<IconButton icon="plus" label="New alert" onPress={openNewAlert} />} />}
+      >
+        {hasList ? (
+          <AlertList header={header} usage={usage} refresh={refresh} onCreate={openNewAlert} onEdit={setDraft} />
+        ) : (
+          <>
+            {header}
+            <AlertsPlaceholder isLoaded={usage !== undefined} refresh={refresh} onCreate={openNewAlert} />
+          </>
+        )}
+      </Screen>
+      <AlertSheet draft={draft} onClose={() => setDraft(undefined)} />
+    </>
+  );
+}

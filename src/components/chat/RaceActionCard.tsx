@@ -1,0 +1,60 @@
+import type { ReactElement } from 'react';
+
+import { useChatRace } from '../../hooks/useChatRace';
+import { useOpenRace } from '../../hooks/useRaceDetail';
+import { useToday } from '../../hooks/useToday';
+import { useTrackedRace } from '../../hooks/useTrackedRaces';
+import { getOutdatedReason, type RaceActionType } from '../../lib/chat/outdatedReason';
+import type { ChatMessage, TrackedRace } from '../../lib/records';
+import { updateChatCard } from '../../store/chatStore';
+import { RACE_ACTION_WORDING } from './cardWording';
+import { ChatRaceSummary } from './ChatRaceSummary';
+import { MessageBubble } from './MessageBubble';
+import { ProposalCard } from './ProposalCard';
+import { SettledCard } from './SettledCard';
+
+interface RaceActionCardProps {
+  message: ChatMessage;
+  type: RaceActionType;
+  raceId: string;
+}
+
+function getNote(type: RaceActionType, trackedRace: TrackedRace | undefined): string | undefined {
+  if (type === 'register') return 'This records your entry; you still sign up with the organiser.';
+  if (type === 'add' || trackedRace === undefined) return undefined;
+  if (trackedRace.isGoal) return 'This is your goal race.';
+  if (trackedRace.role !== 'none') return `This is your ${trackedRace.role} race.`;
+  return trackedRace.status === 'registered' ? 'This won’t cancel your entry with the organiser.' : undefined;
+}
+
+export function RaceActionCard({ message, type, raceId }: RaceActionCardProps): ReactElement {
+  const race = useChatRace(raceId);
+  const view = useTrackedRace(raceId);
+  const today = useToday();
+  const openRace = useOpenRace();
+  if (race === undefined) return <MessageBubble sender="assistant" text={message.text} />;
+
+  const wording = RACE_ACTION_WORDING[type];
+  const settledProps = { title: race.name, onPress: () => openRace(race) };
+  if (message.confirmed) return <SettledCard {...settledProps} outcome="confirmed" status={wording.confirmedStatus} />;
+  if (message.confirmed === false) {
+    return <SettledCard {...settledProps} outcome="declined" status={wording.declinedStatus} />;
+  }
+  const outdatedReason = getOutdatedReason(type, race, view, today);
+  if (outdatedReason) return <SettledCard {...settledProps} outcome="outdated" status={outdatedReason} />;
+
+  const wasPicked = message.candidateRaceIds !== undefined;
+  return (
+    <ProposalCard
+      messageId={message.id}
+      question={wording.question}
+      isDestructive={type === 'drop'}
+      note={getNote(type, view?.trackedRace)}
+      declineLabel={wasPicked ? 'Go back' : wording.declineLabel}
+      onDecline={wasPicked ? () => updateChatCard(message.id, { proposedAction: { type } }) : undefined}
+      successMessage={wording.confirmedStatus}
+    >
+      <ChatRaceSummary race={race} actionLabel="Open" onPress={() => openRace(race)} />
+    </ProposalCard>
+  );
+}

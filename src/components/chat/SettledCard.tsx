@@ -1,0 +1,52 @@
+import type { ReactElement } from 'react';
+import { YStack } from 'tamagui';
+
+import type { ColorRole } from '../../theme/palettes';
+import { Card } from '../ui/Card';
+import { Icon, type IconName } from '../ui/Icon';
+import { Text } from '../ui/Text';
+import { Touchable } from '../ui/Touchable';
+
+const OUTCOME_ICONS = {
+  confirmed: { name: 'check-circle', color: 'success' },
+  declined: { name: 'slash', color: 'text-secondary' },
+  outdated: { name: 'clock', color: 'text-secondary' },
+} satisfies Record<string, { name: IconName; color: ColorRole }>;
+
+interface SettledCardProps {
+  outcome: keyof typeof OUTCOME_ICONS;
+  title: string;
+  status: string;
+  /** Opens what the card is about. */
+  onPress?: () => void;
+}
+
+/** The record of a card that can no longer be confirmed. */
+export function SettledCard({ outcome, title, status, onPress }: SettledCardProps): ReactElement {
+  const isConfirmed = outcome === 'confirmed';
+  const card = (
+    <Card
+      flexDirection="row"
+      alignItems="center"
+      paddingVertical="md"
+      backgroundColor={isConfirmed ? 'surface' : 'background'}
+    >
+      <Icon {...OUTCOME_ICONS[outcome]} />
+      <YStack flex={1}>
+        <Text variant="heading" color={isConfirmed ? 'text' : 'text-secondary'}>
+          {title}
+        </Text>
+        <Text variant="caption" color="text-secondary">
+          {status}
+        </Text>
+      </YStack>
+      {onPress && <Icon name="chevron-right" color="text-secondary" size={18} />}
+    </Card>
+  );
+  if (!onPress) return card;
+  return (
+    <Touchable aria-label={`${title}, ${status}`} onPress={() => onPress()}>
+      {card}
+    </Touchable>
+  );
+}
