@@ -32,3 +32,8 @@ export function updateChatCard(
   if (message === undefined || message.confirmed !== undefined) return;
   chatMessageCollection.saveRecord(messageId, { ...message, ...changes });
 }
+
+export function reopenChatCard(messageId: string): void {
+  const message = chatMessageCollection.getState().get(messageId);
+  if (message !== undefined) chatMessageCollection.saveRecord(messageId, { ...message, confirmed: undefined });
+}

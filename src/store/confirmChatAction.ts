@@ -1,41 +1,58 @@
 import type { ProposedAction } from '../api/schema.generated';
 import { toCalendarDate } from '../lib/dates/calendarDate';
 import { getLastCompletedWeekStart } from '../lib/dates/weeks';
-import { chatMessageCollection, updateChatCard } from './chatStore';
+import { chatMessageCollection, reopenChatCard, updateChatCard } from './chatStore';
 import { todayStore } from './clockStore';
 import type { TrackingOutcome } from './commitTrackedRace';
-import { addFitnessNumbers } from './fitnessStore';
+import { addFitnessNumbers, deleteFitnessNumber } from './fitnessStore';
 import { raceCollection } from './raceStore';
 import { dropRace, registerRace, trackRace } from './trackingActions';
 import { getTrackedRaceView } from './trackingStore';
 
 /** `outdated`: the card no longer applies. `unchanged`: it is already confirmed or declined. */
-export type ConfirmationStatus = TrackingOutcome['status'] | 'outdated';
+type ConfirmationOutcome = TrackingOutcome | { status: 'outdated' };
 
-function applyRaceAction(type: ProposedAction['type'], raceId: string): TrackingOutcome['status'] {
-  if (type === 'drop') return dropRace(raceId).status;
+function applyRaceAction(type: ProposedAction['type'], raceId: string): TrackingOutcome {
+  if (type === 'drop') return dropRace(raceId);
 
   const race = getTrackedRaceView(raceId)?.race ?? raceCollection.getState().get(raceId);
-  if (race === undefined || race.isCancelled || race.date < todayStore.getState()) return 'unchanged';
-  return (type === 'add' ? trackRace(race) : registerRace(race)).status;
+  if (race === undefined || race.isCancelled || race.date < todayStore.getState()) return { status: 'unchanged' };
+  return type === 'add' ? trackRace(race) : registerRace(race);
 }
 
-function applyAction({ type, raceId, number }: ProposedAction, proposedAt: string): ConfirmationStatus {
-  if (number !== undefined) {
-    const weekStart = number.kind === 'weeklyKm' ? getLastCompletedWeekStart(toCalendarDate(proposedAt)) : undefined;
-    addFitnessNumbers([{ ...number, weekStart }], 'chat');
-    return 'done';
+function applyNumberAction(number: NonNullable<ProposedAction['number']>, proposedAt: string): TrackingOutcome {
+  const weekStart = number.kind === 'weeklyKm' ? getLastCompletedWeekStart(toCalendarDate(proposedAt)) : undefined;
+  const addedIds = addFitnessNumbers([{ ...number, weekStart }], 'chat');
+
+  function undo(): TrackingOutcome {
+    addedIds.forEach(deleteFitnessNumber);
+    return { status: 'unchanged' };
   }
-  const status = raceId === undefined ? 'unchanged' : applyRaceAction(type, raceId);
-  return status === 'unchanged' ? 'outdated' : status;
+  return { status: 'done', undo };
 }
 
-/** Applies the action of an open card, and marks the card as confirmed if that succeeded. */
-export function confirmChatAction(messageId: string): ConfirmationStatus {
-  const message = chatMessageCollection.getState().get(messageId);
-  if (message?.proposedAction === undefined || message.confirmed !== undefined) return 'unchanged';
+function applyAction({ type, raceId, number }: ProposedAction, proposedAt: string): ConfirmationOutcome {
+  if (number !== undefined) return applyNumberAction(number, proposedAt);
 
-  const status = applyAction(message.proposedAction, message.at);
-  if (status === 'done') updateChatCard(messageId, { confirmed: true });
-  return status;
+  const outcome = raceId === undefined ? undefined : applyRaceAction(type, raceId);
+  return outcome === undefined || outcome.status === 'unchanged' ? { status: 'outdated' } : outcome;
+}
+
+/** Applies the action of an open card, and marks the card as confirmed if that succeeded. Undo opens it again. */
+export function confirmChatAction(messageId: string): ConfirmationOutcome {
+  const message = chatMessageCollection.getState().get(messageId);
+  if (message?.proposedAction === undefined || message.confirmed !== undefined) return { status: 'unchanged' };
+
+  const outcome = applyAction(message.proposedAction, message.at);
+  if (outcome.status !== 'done') return outcome;
+
+  updateChatCard(messageId, { confirmed: true });
+  return {
+    status: 'done',
+    undo: () => {
+      const undoOutcome = outcome.undo();
+      if (undoOutcome.status === 'done' || undoOutcome.status === 'unchanged') reopenChatCard(messageId);
+      return undoOutcome;
+    },
+  };
 }

@@ -2,13 +2,10 @@ import type { ReactElement } from 'react';
 
 import type { AlertFilter, Sport } from '../../api/schema.generated';
 import type { AlertDraft } from '../../lib/alerts/alertDraft';
-import { SPORT_LABELS } from '../../lib/fitness/numberLabels';
+import { SportControl } from '../fitness/SportControl';
 import { DistanceBandField, SurfaceField, TravelLimitField } from '../search/CourseFilterFields';
-import { SegmentedControl } from '../ui/SegmentedControl';
 import { Text } from '../ui/Text';
 import { MonthsField } from './MonthsField';
-
-const SPORT_OPTIONS = (['run', 'ride'] as const).map((value) => ({ value, label: SPORT_LABELS[value] }));
 
 interface AlertFieldsProps {
   value: AlertDraft;
@@ -27,7 +24,7 @@ export function AlertFields({ value: { sport, filter }, hasHome, onChange }: Ale
 
   return (
     <>
-      <SegmentedControl label="Sport" options={SPORT_OPTIONS} value={sport} onChange={changeSport} />
+      <SportControl value={sport} onChange={changeSport} />
       <DistanceBandField
         sport={sport}
         value={filter.distanceBand}

@@ -1,32 +1,9 @@
 import type { ReactElement } from 'react';
-import { XStack, YStack } from 'tamagui';
 
 import { isConnectionError } from '../../api/ApiRequestError';
 import type { Refresh } from '../../hooks/useRefresh';
-import { size } from '../../theme/tokens';
+import { RaceRowsSkeleton } from '../race/RaceRowsSkeleton';
 import { EmptyState } from '../ui/EmptyState';
-import { Skeleton, SkeletonBlock } from '../ui/Skeleton';
-
-const SKELETON_ROW_WIDTHS = ['70%', '55%', '80%'] as const;
-
-function AlertsSkeleton(): ReactElement {
-  return (
-    <Skeleton label="Loading your alerts">
-      <YStack padding="gutter" gap="gutter">
-        <SkeletonBlock height={120} borderRadius="lg" />
-        {SKELETON_ROW_WIDTHS.map((width) => (
-          <XStack key={width} gap="md" alignItems="center">
-            <SkeletonBlock width={size.control} height={size.control} borderRadius="full" />
-            <YStack flex={1} gap="sm">
-              <SkeletonBlock width={width} />
-              <SkeletonBlock width="40%" />
-            </YStack>
-          </XStack>
-        ))}
-      </YStack>
-    </Skeleton>
-  );
-}
 
 interface AlertsPlaceholderProps {
   /** Whether the alerts have ever been fetched on this phone. */
@@ -47,7 +24,7 @@ export function AlertsPlaceholder({ isLoaded, refresh, onCreate }: AlertsPlaceho
       />
     );
   }
-  if (refresh.isFetching) return <AlertsSkeleton />;
+  if (refresh.isFetching) return <RaceRowsSkeleton label="Loading your alerts" />;
 
   const action = { label: 'Try again', onPress: refresh.retry };
   return isConnectionError(refresh.error) ? (

@@ -3,9 +3,10 @@ import type { ReactElement } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
 import { YStack } from 'tamagui';
 
-import type { DisputeRequest, DisputeTargetType } from '../../api/schema.generated';
+import type { DisputeTargetType } from '../../api/schema.generated';
 import { showSuccess } from '../../hooks/feedback';
 import { useIsOnline } from '../../hooks/useIsOnline';
+import type { DisputeSubject } from '../../lib/disputes/raceSubjects';
 import { MAX_NOTE_LENGTH } from '../../lib/forms/textFields';
 import { formatCount } from '../../lib/units/decimal';
 import { queueDispute } from '../../store/disputeStore';
@@ -25,8 +26,6 @@ const PLACEHOLDERS: Record<DisputeTargetType, string> = {
   number: 'This isn’t the figure I entered…',
   race: 'The organiser lists a different date…',
 };
-
-export type DisputeSubject = Pick<DisputeRequest, 'targetType' | 'targetId' | 'targetLabel' | 'values'>;
 
 interface DisputeSheetProps {
   /** The sheet is open while this is defined. */
