@@ -21,7 +21,7 @@ export function useHomeSummary(): HomeSummary {
   const activeViews = useActiveRaces();
   const completedViews = useCompletedRaces();
 
-  const featuredView = findFeaturedRace(activeViews, today);
+  const featuredView = findFeaturedRace(activeViews);
   const isFirstRace = activeViews.length === 0 && completedViews.length === 0;
   const emptyTitle = isFirstRace ? 'Your season starts here' : 'What’s next?';
   return {

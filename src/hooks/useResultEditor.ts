@@ -7,6 +7,7 @@ import { deleteResult, type ResultInput, saveResult } from '../store/resultActio
 import { getTrackedRaceView } from '../store/trackingStore';
 import { showSuccess } from './feedback';
 import { useFitnessProfile } from './useFitness';
+import { useRaceActions } from './useRaceActions';
 
 export interface ResultEditorCallbacks {
   onClose: () => void;
@@ -16,6 +17,8 @@ export interface ResultEditorCallbacks {
 interface ResultEditor {
   save: (input: ResultInput) => void;
   remove: () => void;
+  /** Drops a race that the athlete never started. */
+  drop: () => void;
   /** Why the last save failed. */
   saveError: string | undefined;
   /** Set, instead of closing, when the saved result implies another threshold pace. */
@@ -26,6 +29,7 @@ interface ResultEditor {
 export function useResultEditor(view: TrackedRaceView, { onClose, onSaved }: ResultEditorCallbacks): ResultEditor {
   const [saveError, setSaveError] = useState<string>();
   const [paceSuggestion, setPaceSuggestion] = useState<PaceSuggestion>();
+  const raceActions = useRaceActions(view.catalogRace);
   const currentSecPerKm = useFitnessProfile('run').entryByKind.thresholdPace?.value;
 
   function save(input: ResultInput): void {
@@ -52,5 +56,10 @@ export function useResultEditor(view: TrackedRaceView, { onClose, onSaved }: Res
     showSuccess('Result deleted and race dropped');
   }
 
-  return { save, remove, saveError, paceSuggestion };
+  function drop(): void {
+    onClose();
+    raceActions.drop();
+  }
+
+  return { save, remove, drop, saveError, paceSuggestion };
 }

@@ -1,6 +1,7 @@
 import { type ReactElement, useState } from 'react';
 import { YStack } from 'tamagui';
 
+import { ActiveRacePrompt } from '../../components/billing/ActiveRacePrompt';
 import { FreshnessPrompt } from '../../components/fitness/FreshnessPrompt';
 import { MissingNumbersCard } from '../../components/fitness/MissingNumbersCard';
 import { FeaturedRaceCard } from '../../components/home/FeaturedRaceCard';
@@ -15,6 +16,7 @@ import { ScreenHeader } from '../../components/ui/ScreenHeader';
 import { useHomeSummary } from '../../hooks/useHomeSummary';
 import { useToday } from '../../hooks/useToday';
 import { formatLongDate } from '../../lib/dates/formatDate';
+import { isUpcoming } from '../../lib/tracking/featuredRace';
 import type { TrackedRaceView } from '../../lib/tracking/trackedRaceView';
 
 export default function HomeRoute(): ReactElement {
@@ -26,7 +28,7 @@ export default function HomeRoute(): ReactElement {
     <Screen isTab>
       <ScreenHeader overline={formatLongDate(today)} title={title} />
       <YStack paddingHorizontal="gutter" paddingVertical="lg" gap="lg">
-        {/*CHOICE*/}
+        <ActiveRacePrompt />
         {featuredView ? (
           <FeaturedRaceCard view={featuredView} onLogResult={setResultView} />
         ) : (
@@ -40,7 +42,7 @@ export default function HomeRoute(): ReactElement {
         <ReadinessTargets race={featuredView.race} fitness={featuredView.fitness} />
       )}
       {activeViews.length > 0 && <TrackedRaceSection views={activeViews} />}
-      {!featuredView && <SuggestedRaces />}
+      {!activeViews.some(isUpcoming) && <SuggestedRaces />}
       <ResultSheet view={resultView} onClose={() => setResultView(undefined)} />
     </Screen>
   );

@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { XStack, YStack } from 'tamagui';
 
 import { useUnitSystem } from '../../hooks/useAthlete';
+import { useIsNarrowScreen } from '../../hooks/useIsNarrowScreen';
 import { useRaceActions } from '../../hooks/useRaceActions';
 import { useOpenRace } from '../../hooks/useRaceDetail';
 import { useToday } from '../../hooks/useToday';
@@ -32,6 +33,7 @@ export function FeaturedRaceCard({ view, onLogResult }: FeaturedRaceCardProps): 
   const today = useToday();
   const unitSystem = useUnitSystem();
   const openRace = useOpenRace();
+  const isNarrow = useIsNarrowScreen();
 
   const prediction = race.isCancelled ? undefined : view.prediction;
   const overline = trackedRace.isGoal ? 'Goal race' : 'Next race';
@@ -45,7 +47,7 @@ export function FeaturedRaceCard({ view, onLogResult }: FeaturedRaceCardProps): 
             <Text variant="overline" color="accent">
               {overline}
             </Text>
-            <Text variant="numeral" numberOfLines={3}>
+            <Text variant={isNarrow ? 'heading' : 'numeral'} numberOfLines={3}>
               {race.name}
             </Text>
             <Text variant="caption" color="text-secondary">
@@ -72,6 +74,7 @@ export function FeaturedRaceCard({ view, onLogResult }: FeaturedRaceCardProps): 
 }
 
 function PredictedFinish({ prediction, onPress }: { prediction: Prediction; onPress: () => void }): ReactElement {
+  const isNarrow = useIsNarrowScreen();
   const limiter = `Limiter: ${LIMITER_LABELS[prediction.limiter].toLowerCase()}`;
   return (
     <Touchable onPress={onPress}>
@@ -81,7 +84,7 @@ function PredictedFinish({ prediction, onPress }: { prediction: Prediction; onPr
         </Text>
         {prediction.breakdown.isCutoffAtRisk && <Badge label="Cutoff at risk" tone="danger" />}
       </XStack>
-      <Text variant="title">{formatDurationRange(prediction)}</Text>
+      <Text variant={isNarrow ? 'numeral' : 'title'}>{formatDurationRange(prediction)}</Text>
       <Text variant="caption" color="text-secondary">
         {limiter} · {formatConservativeTime(prediction.conservativeSec).replaceAll(' ', '\u00a0')}
       </Text>

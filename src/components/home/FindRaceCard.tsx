@@ -7,6 +7,7 @@ import { openSearch } from '../tracking/openSearch';
 import { Button } from '../ui/Button';
 import { SummaryCard } from '../ui/Card';
 import { Text } from '../ui/Text';
+import { CourseIllustration } from './CourseIllustration';
 
 /** Takes the place of the goal card while no race lies ahead. */
 export function FindRaceCard({ isFirstRace }: { isFirstRace: boolean }): ReactElement {
@@ -24,9 +25,10 @@ export function FindRaceCard({ isFirstRace }: { isFirstRace: boolean }): ReactEl
             : 'Browse real races now. With your numbers, each gets a fit score and a finish time.'}
         </Text>
       </YStack>
+      <CourseIllustration />
       <Button
         label={isFirstRace ? 'No races yet — find one' : 'Find your next race'}
-        icon="search"
+
         onPress={openSearch}
       />
     </SummaryCard>

@@ -43,8 +43,8 @@ export function ReadinessChart({ race }: { race: Race }): ReactElement | null {
         summary={summarizeReadiness(samples, today)}
       />
       {trend === undefined && !hasPassed && (
-        <Text position="absolute" left={0} bottom={31} variant="small" color="text-secondary" numberOfLines={1}>
-          Your line starts today
+        <Text position="absolute" left={0} right="lg" bottom={31} variant="small" color="text-secondary">
+          Your line starts today, a point a day
         </Text>
       )}
     </YStack>

@@ -16,6 +16,9 @@ import { ProgressBar } from '../ui/ProgressBar';
 import { Text } from '../ui/Text';
 import { Touchable } from '../ui/Touchable';
 
+/** A smaller gain would ask for an update on the day after each one. */
+const MIN_FRESHNESS_POINTS = 3;
+
 /** The athlete's training beside what `race` asks for, with the readiness that closing each gap would add. */
 export function ReadinessTargets({ race, fitness }: { race: Race; fitness: FitnessSummary }): ReactElement {
   const { sport } = race;
@@ -24,7 +27,7 @@ export function ReadinessTargets({ race, fitness }: { race: Race; fitness: Fitne
   const gains = listReadinessGains(race, fitness, useToday(), useUnitSystem());
   // Once FreshnessPrompt asks about old numbers, a row here would repeat it.
   const isPromptShown = shouldOfferStillCorrect(useFitnessProfile(sport));
-  const freshnessGain = isPromptShown ? undefined : gains.find(({ factor }) => factor === 'freshness');
+  const freshnessGain = gains.find(({ factor, points }) => factor === 'freshness' && points >= MIN_FRESHNESS_POINTS);
   return (
     <YStack borderTopWidth={2} borderBottomWidth={2} borderColor="divider">
       <XStack>
@@ -44,7 +47,7 @@ export function ReadinessTargets({ race, fitness }: { race: Race; fitness: Fitne
           onPress={() => setEditedKind('longestKm')}
         />
       </XStack>
-      {freshnessGain && (
+      {freshnessGain && !isPromptShown && (
         <ListRow
           title={freshnessGain.title}
           caption={`${freshnessGain.detail} · +${freshnessGain.points} readiness`}
@@ -72,12 +75,13 @@ interface TargetCellProps {
 
 function TargetCell({ label, currentKm, targetKm, gain, onPress }: TargetCellProps): ReactElement {
   const unitSystem = useUnitSystem();
-  const current = formatQuantityParts(currentKm, 'distance', unitSystem, 0).value;
-  const target = formatWholeDistance(targetKm, unitSystem);
-  const outlook = gain ? `+${gain.points} readiness at ${target}` : 'Enough for this race';
+  const { value, unit } = formatQuantityParts(currentKm, 'distance', unitSystem, 0);
+  const target = formatWholeDistance(targetKm, unitSystem).replace(' ', '\u00a0');
+  const suffix = gain ? `of ${target}` : unit;
+  const outlook = gain ? `+${gain.points} readiness at ${target}` : `Covers the ${target} needed`;
   return (
     <Touchable
-      aria-label={`${label}, ${current} of ${target}, ${outlook}`}
+      aria-label={`${label}, ${value} ${suffix}, ${outlook}`}
       accessibilityHint="Updates this number"
       onPress={onPress}
       style={{ flex: 1 }}
@@ -90,9 +94,9 @@ function TargetCell({ label, currentKm, targetKm, gain, onPress }: TargetCellPro
           <Icon name="edit-2" color="accent" size={14} />
         </XStack>
         <XStack alignItems="baseline" flexWrap="wrap" columnGap="xs">
-          <Text variant="numeral">{current}</Text>
+          <Text variant="numeral">{value}</Text>
           <Text variant="caption" color="text-secondary">
-            of {target}
+            {suffix}
           </Text>
         </XStack>
         <ProgressBar fraction={currentKm / targetKm} label={label} color="success" />

@@ -26,9 +26,10 @@ interface ResultFormProps {
   saveError: string | undefined;
   onSave: (input: ResultInput) => void;
   onDelete: () => void;
+  onDrop: () => void;
 }
 
-export function ResultForm({ view, saveError, onSave, onDelete }: ResultFormProps): ReactElement {
+export function ResultForm({ view, saveError, onSave, onDelete, onDrop }: ResultFormProps): ReactElement {
   const { race, result } = view;
   const today = useToday();
   const [isConfirmingDelete, setIsConfirmingDelete] = useState(false);
@@ -78,7 +79,12 @@ export function ResultForm({ view, saveError, onSave, onDelete }: ResultFormProp
       {didFinish ? (
         <FinishTimeField control={control} view={view} />
       ) : (
-        <Banner icon="info" tone="neutral" message="It happens. This race won’t count against your hit rate." />
+        <Banner
+          icon="info"
+          tone="neutral"
+          message="It happens. This race won’t count against your hit rate."
+          actions={result ? [] : [{ label: 'Never started? Drop the race', onPress: onDrop }]}
+        />
       )}
       <EffortPicker
         label={didFinish ? 'How hard did you race?' : 'How hard did you race? (optional)'}

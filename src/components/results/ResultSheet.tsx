@@ -25,10 +25,10 @@ export function ResultSheet({ view, ...callbacks }: ResultSheetProps): ReactElem
 }
 
 function ResultSteps({ view, ...callbacks }: ResultEditorCallbacks & { view: TrackedRaceView }): ReactElement {
-  const { save, remove, saveError, paceSuggestion } = useResultEditor(view, callbacks);
+  const { save, remove, drop, saveError, paceSuggestion } = useResultEditor(view, callbacks);
   const isOfferEnabled = useDebouncedValue(paceSuggestion !== undefined, OFFER_DELAY_MS);
   if (paceSuggestion) {
     return <PaceOffer suggestion={paceSuggestion} isDisabled={!isOfferEnabled} onClose={callbacks.onClose} />;
   }
-  return <ResultForm view={view} saveError={saveError} onSave={save} onDelete={remove} />;
+  return <ResultForm view={view} saveError={saveError} onSave={save} onDelete={remove} onDrop={drop} />;
 }

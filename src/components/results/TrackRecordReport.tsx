@@ -1,48 +1,34 @@
 import type { ReactElement } from 'react';
-import { YStack } from 'tamagui';
 
 import { useOpenRace } from '../../hooks/useRaceDetail';
 import { useCompletedRaces } from '../../hooks/useTrackedRaces';
 import { useTrackRecord } from '../../hooks/useTrackRecord';
 import { describeRangePosition } from '../../lib/results/describeResult';
-import { listScoredFinishes } from '../../lib/results/scoredFinishes';
+import { listRecentFinishes } from '../../lib/results/recentFinishes';
 import { describeTendency, formatHitRate } from '../../lib/results/trackRecord';
 import { formatCount } from '../../lib/units/decimal';
 import { formatDuration } from '../../lib/units/duration';
 import { DateTile } from '../tracking/DateTile';
-import { SummaryCard } from '../ui/Card';
 import { Divider } from '../ui/Divider';
 import { ListRow } from '../ui/ListRow';
 import { SectionHeader } from '../ui/SectionHeader';
 import { StatStrip } from '../ui/StatStrip';
 import { Text } from '../ui/Text';
-import { FinishChart } from './FinishChart';
-
-const MAX_CHARTED_FINISH_COUNT = 10;
+import { HitRateCard } from './HitRateCard';
 
 /** The hit rate, tendency and latest finishes of an athlete with at least one scored finish. */
 export function TrackRecordReport(): ReactElement {
   const trackRecord = useTrackRecord();
   const { insideCount, scoredCount, didNotFinishCount, unscoredCount } = trackRecord;
-  const finishes = listScoredFinishes(useCompletedRaces()).slice(0, MAX_CHARTED_FINISH_COUNT);
+  const finishes = listRecentFinishes(useCompletedRaces());
   const openRace = useOpenRace();
   return (
     <>
-      <YStack paddingHorizontal="gutter" paddingVertical="lg">
-        <SummaryCard>
-          <YStack gap="xxs">
-            <Text variant="overline" color="accent">
-              Finishes inside your range
-            </Text>
-            <Text variant="title">{formatHitRate(trackRecord)}</Text>
-            <Text color="text-secondary">{describeTendency(trackRecord)}</Text>
-          </YStack>
-          <FinishChart finishes={[...finishes].reverse()} />
-          <Text variant="small" color="text-secondary">
-            Each bar is a predicted range, and its dot is your finish.
-          </Text>
-        </SummaryCard>
-      </YStack>
+      <HitRateCard
+        hitRate={formatHitRate(trackRecord)}
+        caption={describeTendency(trackRecord)}
+        entries={[...finishes].reverse()}
+      />
       <Divider between="sections" />
       <StatStrip
         stats={[

@@ -30,8 +30,9 @@ export function TrackedRaceRow({ view, isCompact = false }: TrackedRaceRowProps)
   const badges = listTrackedRaceBadges(view).slice(0, isCompact ? 1 : undefined);
   const distance = formatDistance(race.distanceKm, unitSystem);
   const countdown = `${formatCountdown(race.date, today)}${race.isEstimated ? ' (expected)' : ''}`;
-  const predictedRange = prediction ? formatDurationRange(prediction) : 'Add numbers to predict';
-  const range = race.isCancelled ? 'Not going ahead' : predictedRange;
+  const hasRange = prediction !== undefined && !race.isCancelled;
+  const missingRangeText = race.isCancelled ? 'Not going ahead' : 'Add numbers to predict';
+  const range = hasRange ? formatDurationRange(prediction) : missingRangeText;
   const facts = [distance, race.isCancelled ? race.city : countdown].filter(Boolean);
   const spokenFacts = [race.name, formatRaceDate(race, today), distance, range, ...badges.map(({ label }) => label)];
 
@@ -49,15 +50,13 @@ export function TrackedRaceRow({ view, isCompact = false }: TrackedRaceRowProps)
             </Text>
           )}
           <XStack flexWrap="wrap" alignItems="center" gap="xs">
-            {prediction && !race.isCancelled ? (
-              <Text variant="captionStrong" flexGrow={1}>
-                {range}
-              </Text>
-            ) : (
-              <Text variant="caption" color="text-secondary" flexGrow={1}>
-                {range}
-              </Text>
-            )}
+            <Text
+              variant={hasRange ? 'captionStrong' : 'caption'}
+              color={hasRange ? 'text' : 'text-secondary'}
+              flexGrow={1}
+            >
+              {range}
+            </Text>
             {badges.map((badge) => (
               <Badge key={badge.label} {...badge} />
             ))}

@@ -2,8 +2,11 @@ import { FlashList } from '@shopify/flash-list';
 import type { ReactElement } from 'react';
 import { YStack } from 'tamagui';
 
-import { useActiveRaces } from '../../hooks/useTrackedRaces';
+import { useActiveRaces, useNeedsRaceChoice } from '../../hooks/useTrackedRaces';
+import { isUpcoming } from '../../lib/tracking/featuredRace';
 import type { TrackedRaceView } from '../../lib/tracking/trackedRaceView';
+import { ActiveRacePrompt } from '../billing/ActiveRacePrompt';
+import { PlanSummaryRow } from '../plan/PlanSummaryRow';
 import { CatalogChangeBanner } from '../race/CatalogChangeBanner';
 import { LogResultButton } from '../results/ResultPrompt';
 import { Button } from '../ui/Button';
@@ -11,6 +14,7 @@ import { Divider } from '../ui/Divider';
 import { EmptyState } from '../ui/EmptyState';
 import { SectionHeader } from '../ui/SectionHeader';
 import { openSearch } from './openSearch';
+import { SeasonOverview } from './SeasonOverview';
 import { TrackedRaceCount } from './TrackedRaceCount';
 import { TrackedRaceRow } from './TrackedRaceRow';
 
@@ -20,6 +24,8 @@ interface UpcomingRaceListProps {
 
 export function UpcomingRaceList({ onLogResult }: UpcomingRaceListProps): ReactElement {
   const views = useActiveRaces();
+  const needsChoice = useNeedsRaceChoice();
+  const hasHeaderCard = needsChoice || views.some(isUpcoming);
   const renderItem = ({ item }: { item: TrackedRaceView }): ReactElement => (
     <UpcomingRace view={item} onLogResult={onLogResult} />
   );
@@ -31,7 +37,12 @@ export function UpcomingRaceList({ onLogResult }: UpcomingRaceListProps): ReactE
       maintainVisibleContentPosition={{ disabled: true }}
       ListHeaderComponent={
         <>
-          {/*PLAN*/}
+          <YStack paddingHorizontal="gutter" paddingBottom={hasHeaderCard ? 'lg' : 0} gap="lg">
+            <ActiveRacePrompt />
+            <SeasonOverview views={views} />
+          </YStack>
+          <PlanSummaryRow />
+          <Divider between="sections" />
           {views.length > 0 && (
             <SectionHeader title="By date">
               <TrackedRaceCount />

@@ -7,12 +7,13 @@ export function listTrackedRaceBadges(view: TrackedRaceView): BadgeProps[] {
   const { race, trackedRace, result } = view;
   if (result) return [getResultBadge(result)];
   if (!view.isActive) return [];
+  if (race.isCancelled) return [{ label: 'Cancelled', tone: 'danger' }];
 
   const badges: BadgeProps[] = [];
-  if (race.isCancelled) badges.push({ label: 'Cancelled', tone: 'danger' });
+  if (view.needsResult) badges.push({ label: 'Awaiting result', tone: 'warning' });
   else if (view.previousCatalogDate !== undefined) badges.push({ label: 'Date changed', tone: 'warning' });
   if (view.isReadOnly) badges.push({ label: 'Read-only', icon: 'lock' });
   if (trackedRace.isGoal) badges.push({ label: 'Goal', tone: 'accent' });
-  badges.push(trackedRace.status === 'registered' ? { label: 'Registered', tone: 'success' } : { label: 'Tracked' });
-  return badges;
+  if (trackedRace.status === 'registered' && !view.needsResult) badges.push({ label: 'Registered', tone: 'success' });
+  return badges.length > 0 ? badges : [{ label: 'Tracked' }];
 }

@@ -1,11 +1,16 @@
 import { formatCountdown } from '../dates/formatDate';
 import type { TrackedRaceView } from './trackedRaceView';
 
+/** Whether an active race is today or later, and not cancelled. */
+export function isUpcoming({ race, needsResult }: TrackedRaceView): boolean {
+  return !needsResult && !race.isCancelled;
+}
+
 /** The race that Home leads with: the goal or, without one, the next race. `activeViews` are in date order. */
-export function findFeaturedRace(activeViews: TrackedRaceView[], today: string): TrackedRaceView | undefined {
+export function findFeaturedRace(activeViews: TrackedRaceView[]): TrackedRaceView | undefined {
   return (
     activeViews.find(({ trackedRace }) => trackedRace.isGoal) ??
-    activeViews.find(({ race, isReadOnly }) => race.date >= today && !race.isCancelled && !isReadOnly)
+    activeViews.find((view) => isUpcoming(view) && !view.isReadOnly)
   );
 }
 

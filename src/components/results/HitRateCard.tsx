@@ -1,0 +1,31 @@
+import type { ReactElement } from 'react';
+import { YStack } from 'tamagui';
+
+import { SummaryCard } from '../ui/Card';
+import { Text } from '../ui/Text';
+import { FinishChart, type FinishChartEntry } from './FinishChart';
+
+interface HitRateCardProps {
+  hitRate: string | undefined;
+  caption: string | undefined;
+  /** Oldest first. */
+  entries: FinishChartEntry[];
+}
+
+export function HitRateCard({ hitRate, caption, entries }: HitRateCardProps): ReactElement {
+  return (
+    <SummaryCard marginHorizontal="gutter" marginVertical="lg">
+      <YStack gap="xxs">
+        <Text variant="overline" color="accent">
+          Finishes inside your range
+        </Text>
+        <Text variant="title">{hitRate}</Text>
+        <Text color="text-secondary">{caption}</Text>
+      </YStack>
+      <FinishChart entries={entries} />
+      <Text variant="small" color="text-secondary">
+        Each bar is a predicted range, and its dot is your finish.
+      </Text>
+    </SummaryCard>
+  );
+}
