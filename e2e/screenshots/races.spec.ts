@@ -4,13 +4,8 @@ import { buildTrackedRaceRecord, buildUnloggedRaceRecords } from '../../test/sup
 import { createEmail, getDateInDays } from '../../test/support/seedAccount';
 import { openApp, openAppWith, openTab } from '../support/app';
 import { captureScreen } from '../support/captureScreen';
-import { fillResult, openResultSheet } from '../support/results';
+import { fillResult, openResultSheet, showCompletedRaces } from '../support/results';
 import { expect, test } from '../support/test';
-
-async function showCompletedRaces(page: Page) {
-  await openTab(page, 'Races');
-  await page.getByRole('radio', { name: 'Completed' }).click();
-}
 
 async function openTrackRecord(page: Page) {
   await page.getByRole('button', { name: /^Track record/ }).click();

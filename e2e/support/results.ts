@@ -1,5 +1,12 @@
 import type { Page } from '@playwright/test';
 
+import { openTab } from './app';
+
+export async function showCompletedRaces(page: Page) {
+  await openTab(page, 'Races');
+  await page.getByRole('radio', { name: 'Completed' }).click();
+}
+
 export async function openResultSheet(page: Page) {
   await page.getByRole('button', { name: /^Log result for/ }).click();
 }

@@ -5,7 +5,6 @@ import type { Race } from '../../api/schema.generated';
 import { useToday } from '../../hooks/useToday';
 import { useReadinessHistory } from '../../hooks/useTrackedRaces';
 import {
-  describeReadinessTrend,
   listReadinessSamples,
   READINESS_DAY_COUNT,
   READINESS_WEEK_COUNT,
@@ -25,7 +24,6 @@ export function ReadinessChart({ race }: { race: Race }): ReactElement | null {
   const samples = listReadinessSamples(useReadinessHistory(race.id), hasPassed ? race.date : today);
   if (hasPassed && samples.length === 0) return null;
 
-  const trend = describeReadinessTrend(samples, today);
   return (
     <YStack>
       <LineChart
@@ -42,7 +40,7 @@ export function ReadinessChart({ race }: { race: Race }): ReactElement | null {
         dots="ends"
         summary={summarizeReadiness(samples, today)}
       />
-      {trend === undefined && !hasPassed && (
+      {samples.length <= 1 && !hasPassed && (
         <Text position="absolute" left={0} right="lg" bottom={31} variant="small" color="text-secondary">
           Your line starts today, a point a day
         </Text>

@@ -1,15 +1,14 @@
 import type { ReactElement } from 'react';
-import { XStack, YStack } from 'tamagui';
 
 import { useAthlete } from '../../hooks/useAthlete';
 import { useSuggestedRaces } from '../../hooks/useSuggestedRaces';
 import { RaceRow } from '../race/RaceRow';
+import { RaceRowsSkeleton } from '../race/RaceRowsSkeleton';
 import { Divider } from '../ui/Divider';
 import type { IconName } from '../ui/Icon';
 import { IconTile } from '../ui/IconTile';
 import { ListRow } from '../ui/ListRow';
 import { SectionHeader } from '../ui/SectionHeader';
-import { Skeleton, SkeletonBlock } from '../ui/Skeleton';
 
 const STEPS: { icon: IconName; title: string; caption: string }[] = [
   { icon: 'search', title: 'Find a race that fits', caption: 'Sorted by your fitness, not just the date' },
@@ -21,7 +20,7 @@ const STEPS: { icon: IconName; title: string; caption: string }[] = [
 export function SuggestedRaces(): ReactElement {
   const { sport, homeCity } = useAthlete();
   const { rows, isLoading } = useSuggestedRaces(sport);
-  if (isLoading) return <SuggestionSkeleton />;
+  if (isLoading) return <RaceRowsSkeleton label="Finding races for you" />;
 
   if (rows.length === 0) {
     return (
@@ -43,24 +42,5 @@ export function SuggestedRaces(): ReactElement {
       ))}
       <Divider />
     </>
-  );
-}
-
-function SuggestionSkeleton(): ReactElement {
-  return (
-    <Skeleton label="Finding races for you">
-      <YStack paddingHorizontal="gutter" paddingTop="xl" gap="xxl">
-        <SkeletonBlock width="55%" />
-        {STEPS.map(({ icon }) => (
-          <XStack key={icon} gap="lg" alignItems="center">
-            <SkeletonBlock width={46} height={46} borderRadius="full" />
-            <YStack flex={1} gap="sm">
-              <SkeletonBlock width="60%" />
-              <SkeletonBlock width="85%" />
-            </YStack>
-          </XStack>
-        ))}
-      </YStack>
-    </Skeleton>
   );
 }

@@ -14,10 +14,15 @@ export function TrackedRaceSection({ views }: { views: TrackedRaceView[] }): Rea
         <TrackedRaceCount />
       </SectionHeader>
       {views.map((view) => (
-        <TrackedRaceRow key={view.race.id} view={view} isCompact />
+        <CompactRow key={view.race.id} view={view} />
       ))}
       <PlanSummaryRow />
       <Divider />
     </>
   );
+}
+
+/** React Compiler caches an element per component, not per `map` callback, so this keeps unchanged rows from rendering. */
+function CompactRow({ view }: { view: TrackedRaceView }): ReactElement {
+  return <TrackedRaceRow view={view} isCompact />;
 }

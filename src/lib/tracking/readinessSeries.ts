@@ -19,7 +19,7 @@ export function listReadinessSamples(history: ReadinessPointData[], endDate: str
 }
 
 /** "Up 12 since 19 Oct", or undefined with fewer than two samples. */
-export function describeReadinessTrend(samples: ReadinessSample[], today: string): string | undefined {
+function describeReadinessTrend(samples: ReadinessSample[], today: string): string | undefined {
   const [first] = samples;
   const last = samples.at(-1);
   if (!first || !last || first === last) return undefined;
@@ -33,6 +33,8 @@ export function describeReadinessTrend(samples: ReadinessSample[], today: string
 export function summarizeReadiness(samples: ReadinessSample[], today: string): string {
   const last = samples.at(-1);
   const subject = `Readiness over ${READINESS_WEEK_COUNT} weeks, ${formatCount(samples.length, 'day')} recorded`;
-  const newestValue = last && `${last.readiness} on ${formatShortDate(last.date, today)}`;
-  return [subject, newestValue, describeReadinessTrend(samples, today)].filter(Boolean).join('. ');
+  if (!last) return subject;
+
+  const lastDay = last.date === today ? 'today' : `on ${formatShortDate(last.date, today)}`;
+  return [subject, `${last.readiness} ${lastDay}`, describeReadinessTrend(samples, today)].filter(Boolean).join('. ');
 }

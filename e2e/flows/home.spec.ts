@@ -1,0 +1,40 @@
+import { buildReadinessRecords } from '../../test/support/raceRecords';
+import { buildRunNumbers } from '../../test/support/seedAccount';
+import { openAppWith, setOffline } from '../support/app';
+import { expect, test } from '../support/test';
+
+const SPRING_HALF_GOAL = { name: 'Spring Half', isGoal: true };
+
+test('acceptance check 4: a longer run raises readiness at once, and the chart has it for today', async ({ page }) => {
+  await openAppWith(page, {
+    numbers: buildRunNumbers({ longestKm: 8 }),
+    trackedRaces: [SPRING_HALF_GOAL],
+    records: buildReadinessRecords('r_102', [[-7, 80]]),
+  });
+  await expect(page.getByRole('button', { name: /^Goal race: Spring Half,.*readiness 85 of 100$/ })).toBeVisible();
+
+  await page.getByRole('button', { name: /^Longest run, 8 of 16.km, \+15 readiness/ }).click();
+  await page.getByRole('textbox', { name: 'Longest run' }).fill('16');
+  await page.getByRole('button', { name: 'Save' }).click();
+
+  await expect(page.getByRole('button', { name: /^Goal race: Spring Half,.*readiness 100 of 100$/ })).toBeVisible();
+  await expect(page.getByRole('img', { name: /2 days recorded\. 100 today\. Up 20 since/ })).toBeVisible();
+});
+
+test('a suggested race opens its detail', async ({ page }) => {
+  await openAppWith(page);
+
+  await page.getByRole('button', { name: /^Canal Flat 10K, fit 100/ }).click();
+
+  await expect(page.getByRole('heading', { name: 'Canal Flat 10K', level: 1 })).toBeVisible();
+});
+
+test('the goal card works from a cold start without a connection', async ({ page }) => {
+  await openAppWith(page, { trackedRaces: [SPRING_HALF_GOAL] });
+  await expect(page.getByRole('button', { name: /^Goal race: Spring Half/ })).toBeVisible();
+
+  await setOffline(page, true);
+  await page.reload();
+
+  await expect(page.getByRole('button', { name: /^Predicted finish 1:47:01 – 1:53:39/ })).toBeVisible();
+});
