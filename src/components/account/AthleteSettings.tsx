@@ -6,20 +6,12 @@ import { useAthlete } from '../../hooks/useAthlete';
 import { formatMass } from '../../lib/units/quantity';
 import { updateAthlete } from '../../store/athleteStore';
 import { NumberSheet } from '../fitness/NumberSheet';
+import { SportControl } from '../fitness/SportControl';
+import { UnitControl } from '../fitness/UnitControl';
 import { ListRow } from '../ui/ListRow';
-import { SegmentedControl } from '../ui/SegmentedControl';
 import { Text } from '../ui/Text';
 import { FieldMessage } from '../ui/TextField';
 import { type Home, HomeSheet } from './HomeSheet';
-
-const SPORT_OPTIONS = [
-  { value: 'run', label: 'Run' },
-  { value: 'ride', label: 'Ride' },
-] as const;
-const UNIT_OPTIONS = [
-  { value: 'metric', label: 'Kilometres' },
-  { value: 'imperial', label: 'Miles' },
-] as const;
 
 const UNIT_HINTS = {
   metric: 'Climbing in metres, mass in kilograms.',
@@ -44,17 +36,13 @@ export function AthleteSettings(): ReactElement {
     <>
       <YStack padding="gutter" gap="gutter">
         <Setting label="Main sport" hint="Home and Search start with it. Your numbers for both are kept.">
-          <SegmentedControl
-            label="Main sport"
-            options={SPORT_OPTIONS}
+          <SportControl
             value={sport}
             onChange={(value) => updateAthlete({ sport: value })}
           />
         </Setting>
         <Setting label="Units" hint={UNIT_HINTS[unitSystem]}>
-          <SegmentedControl
-            label="Units"
-            options={UNIT_OPTIONS}
+          <UnitControl
             value={unitSystem}
             onChange={(value) => updateAthlete({ unitSystem: value })}
           />
