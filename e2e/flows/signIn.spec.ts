@@ -69,6 +69,16 @@ test.describe('the email screen', () => {
     });
   }
 
+  test('says how long a rate limit lasts', async ({ page }) => {
+    const headers = { 'Retry-After': '2490', 'Access-Control-Expose-Headers': 'Retry-After' };
+    const json = { code: 'rate_limited', message: 'Too many requests' };
+    await page.route(`${API_URL}/auth/code`, (route) => route.fulfill({ status: 429, headers, json }));
+    await openEmailScreen(page);
+    await submitEmail(page, createEmail());
+
+    await expect(page.getByRole('alert')).toContainText('try again in 42 min');
+  });
+
   test('gives up on a server that does not answer', async ({ page }) => {
     await page.route(`${API_URL}/auth/code`, () => undefined);
     await openEmailScreen(page);

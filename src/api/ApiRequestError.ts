@@ -12,6 +12,8 @@ export class ApiRequestError extends Error {
   constructor(
     readonly code: RequestErrorCode,
     message: string,
+    /** From the `Retry-After` header of a rate-limited response. */
+    readonly retryAfterSec?: number,
   ) {
     super(message);
   }

@@ -32,7 +32,8 @@ function toRequestError(error: unknown): unknown {
   }
   // A proxy's error page has no `code`.
   const body = error.response.data;
-  return new ApiRequestError(body?.code ?? 'service_unavailable', body?.message ?? error.message);
+  const retryAfterSec = Number(error.response.headers['retry-after']) || undefined;
+  return new ApiRequestError(body?.code ?? 'service_unavailable', body?.message ?? error.message, retryAfterSec);
 }
 
 export async function sendPublicRequest<Response>(config: AxiosRequestConfig): Promise<Response> {

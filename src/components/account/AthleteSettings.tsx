@@ -35,17 +35,11 @@ export function AthleteSettings(): ReactElement {
   return (
     <>
       <YStack padding="gutter" gap="gutter">
-        <Setting label="Main sport" hint="Home and Search start with it. Your numbers for both are kept.">
-          <SportControl
-            value={sport}
-            onChange={(value) => updateAthlete({ sport: value })}
-          />
+        <Setting label="Main sport" hint="Search starts with it. Numbers for both are kept.">
+          <SportControl value={sport} onChange={(value) => updateAthlete({ sport: value })} />
         </Setting>
         <Setting label="Units" hint={UNIT_HINTS[unitSystem]}>
-          <UnitControl
-            value={unitSystem}
-            onChange={(value) => updateAthlete({ unitSystem: value })}
-          />
+          <UnitControl value={unitSystem} onChange={(value) => updateAthlete({ unitSystem: value })} />
         </Setting>
       </YStack>
       <ListRow

@@ -1,7 +1,6 @@
 import { type ReactElement, useState } from 'react';
 
 import { useAsyncAction } from '../../hooks/useAsyncAction';
-import { useSession } from '../../hooks/useSession';
 import { deleteAccount } from '../../sync/session';
 import { Banner } from '../ui/Banner';
 import { ConfirmSheet } from '../ui/ConfirmSheet';
@@ -11,7 +10,6 @@ import { RequestErrorBanner } from './RequestErrorBanner';
 
 export function DeleteAccountRow(): ReactElement {
   const [isConfirming, setIsConfirming] = useState(false);
-  const email = useSession()?.email;
   const deletion = useAsyncAction('deleteAccount', deleteAccount);
 
   function openSheet(): void {
@@ -37,7 +35,7 @@ export function DeleteAccountRow(): ReactElement {
       <ConfirmSheet
         isOpen={isConfirming}
         title="Delete your account?"
-        message={`This erases the numbers, races, results and chat of ${email} from our servers and your phones. It can’t be undone, so export first if you want a copy.`}
+        message="This erases all your data from our servers and your phones. It can’t be undone, so export first if you want a copy."
         confirmLabel="Delete"
         isDestructive
         isBusy={deletion.isPending}

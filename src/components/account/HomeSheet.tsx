@@ -22,6 +22,7 @@ export type Home = Pick<AthleteData, 'homeLat' | 'homeLon' | 'homeCity'>;
 export const NO_HOME: Home = { homeLat: undefined, homeLon: undefined, homeCity: undefined };
 
 const MIN_QUERY_LENGTH = 2;
+const MAX_QUERY_LENGTH = 100;
 const MAX_CITY_COUNT = 5;
 /** Room for the longest list, so that the field stays in place while the matches change. */
 const LIST_MIN_HEIGHT = 320;
@@ -75,7 +76,7 @@ function HomeForm({ currentCity, onChoose }: { currentCity?: string; onChoose: (
 
   return (
     <SheetContent title="Your home" isFullWidth>
-      <YStack paddingHorizontal="gutter" paddingBottom="lg" gap="md">
+      <YStack paddingHorizontal="gutter" paddingBottom="lg">
         <TextField
           ref={inputRef}
           label="City"
@@ -85,14 +86,17 @@ function HomeForm({ currentCity, onChoose }: { currentCity?: string; onChoose: (
           value={text}
           onChangeText={setText}
           autoCorrect={false}
+          maxLength={MAX_QUERY_LENGTH}
           autoCapitalize="words"
           returnKeyType="search"
         />
-        {!isSearching && locationStatus !== undefined && locationStatus !== 'located' && (
-          <Banner icon="map-pin" tone="warning" message={LOCATION_FAILURES[locationStatus]} />
-        )}
       </YStack>
       <YStack minHeight={LIST_MIN_HEIGHT}>
+        {!isSearching && locationStatus !== undefined && locationStatus !== 'located' && (
+          <YStack paddingHorizontal="gutter" paddingBottom="lg">
+            <Banner icon="map-pin" tone="warning" message={LOCATION_FAILURES[locationStatus]} />
+          </YStack>
+        )}
         {cities.map((city) => (
           <ListRow key={city.id} title={city.name} caption={city.area} onPress={() => choosePoint(city, city.name)} />
         ))}

@@ -1,6 +1,5 @@
 import { type ReactElement, useState } from 'react';
 
-import { showFailure } from '../../hooks/feedback';
 import { useAsyncAction } from '../../hooks/useAsyncAction';
 import { useBackupStatus } from '../../hooks/useBackupStatus';
 import { formatCount } from '../../lib/units/decimal';
@@ -14,8 +13,7 @@ export function SignOutRow(): ReactElement {
   const [isConfirming, setIsConfirming] = useState(false);
   const { pendingCount } = useBackupStatus();
   const { run, isPending } = useAsyncAction('signOut', async () => {
-    const { hasUnsentChanges } = await signOut();
-    if (hasUnsentChanges) showFailure('Some changes aren’t backed up. Sign in on this phone again to send them.');
+    await signOut();
   });
   return (
     <>

@@ -9,6 +9,7 @@ import type {
   Result,
   TrackedRace,
 } from '../records';
+import { snapshotInputs } from '../tracking/frozenPrediction';
 import type { TrackedRaceView } from '../tracking/trackedRaceView';
 
 const FORMAT_VERSION = 1;
@@ -49,14 +50,13 @@ function listLivePredictions(activeViews: TrackedRaceView[], computedAt: string)
     if (frozenPrediction || !prediction || !fitness) return [];
 
     const { breakdown, ...values } = prediction;
-    const { distanceKm, gainM, surface, cutoffMin } = race;
     return {
       id: race.id,
       raceId: race.id,
       trackedRaceId: trackedRace.id,
       raceDate: race.date,
       ...values,
-      inputsSnapshot: { fitness, course: { distanceKm, gainM, surface, cutoffMin } },
+      inputsSnapshot: snapshotInputs(race, fitness),
       computedAt,
       isFrozen: false,
     };

@@ -1,16 +1,21 @@
 import type { FitnessSummary, PredictionData, Race } from '../../api/schema.generated';
 import { predictRace, type Prediction } from '../prediction/predictRace';
 
+export function snapshotInputs(race: Race, fitness: FitnessSummary): PredictionData['inputsSnapshot'] {
+  const { distanceKm, gainM, surface, cutoffMin } = race;
+  return { fitness, course: { distanceKm, gainM, surface, cutoffMin } };
+}
+
 /** The prediction for `race` as of its race day. */
 export function freezePrediction(race: Race, fitness: FitnessSummary, computedAt: string): PredictionData {
-  const { id, date, distanceKm, gainM, surface, cutoffMin } = race;
+  const { id, date } = race;
   const { breakdown, ...values } = predictRace(race, fitness, date);
   return {
     raceId: id,
     trackedRaceId: id,
     raceDate: date,
     ...values,
-    inputsSnapshot: { fitness, course: { distanceKm, gainM, surface, cutoffMin } },
+    inputsSnapshot: snapshotInputs(race, fitness),
     computedAt,
   };
 }
