@@ -14,12 +14,13 @@ export function openTarget(raceId: string): void {
   router.navigate({ pathname: '/target/[raceId]', params: { raceId } });
 }
 
-/** Opens the race-day target of an active race, or of a completed one that had a target. Renders nothing otherwise. */
+/** Opens the race-day target of an upcoming race, or of a completed one that had a target. Renders nothing otherwise. */
 export function TargetRow({ view }: { view: TrackedRaceView }): ReactElement | null {
   const unitSystem = useUnitSystem();
   const isLocked = useTier() === 'free';
   const hasCompletedTarget = view.result !== undefined && view.trackedRace.targetSec !== undefined;
-  if (!view.isActive && !hasCompletedTarget) return null;
+  const isUpcoming = view.isActive && !view.needsResult && !view.race.isCancelled;
+  if (!isUpcoming && !hasCompletedTarget) return null;
 
   const target = isLocked ? undefined : getRaceTarget(view);
   return (

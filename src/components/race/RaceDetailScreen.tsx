@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import type { RaceDetail } from '../../api/schema.generated';
 import { useRaceActions } from '../../hooks/useRaceActions';
 import { useTrackedRace } from '../../hooks/useTrackedRaces';
+import { TargetRow } from '../plan/TargetRow';
 import { BackBar } from '../ui/BackBar';
 import { Screen } from '../ui/Screen';
 import { CourseSection } from './CourseSection';
@@ -36,6 +37,7 @@ export function RaceDetailScreen({ catalogRace }: { catalogRace: RaceDetail }): 
       <RaceHeader race={race} />
       <RaceNotices race={race} view={view} />
       <PredictionSection race={race} />
+      {view && <TargetRow view={view} />}
       <CourseSection race={race} />
       {!race.isCancelled && !view?.result && (
         <EntrySection race={race} onRegister={canRegister ? actions.register : undefined} />
