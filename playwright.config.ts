@@ -44,7 +44,7 @@ export default defineConfig({
       timeout: SERVER_START_TIMEOUT_MS,
     },
     {
-      command: `expo start dev --web --port ${APP_PORT}`,
+      command: `expo start dev --web --no-dev --port ${APP_PORT}`,
       url: `${APP_URL}/status`,
       env: {
         EXPO_PUBLIC_API_PORT: API_PORT,

@@ -72,7 +72,7 @@ function scaleText(scale) {
   const rules = new Set();
   for (const element of document.querySelectorAll('span, h1, h2, div[dir], input, textarea, select')) {
     const { fontSize, lineHeight, fontFamily } = getComputedStyle(element);
-    if (!/Archivo|Oswald/.test(fontFamily)) continue;
+    if (!/Archivo|Oswald/.test(fontFamily) || element.dataset.testid === 'fitted-figure') continue;
 
     const textSize = `${fontSize}/${lineHeight}`;
     element.setAttribute('data-text-size', textSize);

@@ -1,8 +1,8 @@
-import { openURL } from 'expo-linking';
+import { Linking } from 'react-native';
 
 import { showFailure } from './feedback';
 
 /** Opens `url` in the browser or in the app that handles it. */
 export function openLink(url: string): void {
-  openURL(url).catch(() => showFailure('No app on this phone can open that link'));
+  Linking.openURL(url).catch(() => showFailure('No app on this phone can open that link'));
 }

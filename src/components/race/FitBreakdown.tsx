@@ -6,6 +6,7 @@ import { listFitAdjustments, listReadinessTerms } from '../../lib/prediction/exp
 import { FIT_LABELS, getFitLevel } from '../../lib/prediction/predictionLabels';
 import { Badge } from '../ui/Badge';
 import { Divider } from '../ui/Divider';
+import { joinUnbroken } from '../ui/joinUnbroken';
 import { ListRow } from '../ui/ListRow';
 import { SectionHeader } from '../ui/SectionHeader';
 import { FIT_TONES } from './FitRing';
@@ -20,8 +21,7 @@ export function FitBreakdown({ inputs, onEdit }: BreakdownProps): ReactElement {
   const fitLevel = getFitLevel(prediction.fitScore);
   const adjustments = listFitAdjustments(prediction);
   // The current weeks are not those behind a frozen prediction.
-  const weekDates =
-    onEdit && `Average of ${averagedWeeks.map(({ weekStart }) => formatWeekRange(weekStart)).join(', ')}`;
+  const weekRanges = onEdit && averagedWeeks.map(({ weekStart }) => formatWeekRange(weekStart));
 
   return (
     <>
@@ -35,7 +35,9 @@ export function FitBreakdown({ inputs, onEdit }: BreakdownProps): ReactElement {
           <ListRow
             key={factor}
             title={label}
-            caption={factor === 'weekly' && weekDates ? `${detail}. ${weekDates}` : detail}
+            caption={
+              factor === 'weekly' && weekRanges ? `${detail}\nAverage of ${joinUnbroken(weekRanges, ', ')}` : detail
+            }
             value={`${points} of ${maxPoints}`}
             actionIcon="edit-2"
             onPress={onEdit && kind && (() => onEdit(kind))}

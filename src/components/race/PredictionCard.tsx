@@ -6,6 +6,7 @@ import { FIT_LABELS, formatConservativeTime, getFitLevel } from '../../lib/predi
 import { formatDuration, formatDurationRange } from '../../lib/units/duration';
 import { formatPaceOrSpeedRange } from '../../lib/units/pace';
 import { SummaryCard } from '../ui/Card';
+import { FittedFigure } from '../ui/FittedFigure';
 import { RangeBar } from '../ui/RangeBar';
 import { ScoreRing } from '../ui/ScoreRing';
 import { Text } from '../ui/Text';
@@ -22,7 +23,7 @@ export function PredictionCard({ inputs, isFrozen }: { inputs: ExplanationInputs
           <Text variant="overline" color="accent">
             {isFrozen ? 'Predicted on race day' : 'Your predicted finish'}
           </Text>
-          <Text variant="title">{range}</Text>
+          <FittedFigure>{range}</FittedFigure>
           <Text variant="caption" color="text-secondary">
             {formatPaceOrSpeedRange(race, prediction, unitSystem)} · {FIT_LABELS[getFitLevel(prediction.fitScore)]}
           </Text>

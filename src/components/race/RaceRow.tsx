@@ -1,16 +1,17 @@
 import type { ReactElement } from 'react';
 import { XStack, YStack } from 'tamagui';
 
-import type { Race } from '../../api/schema.generated';
+import type { Race, UnitSystem } from '../../api/schema.generated';
 import { useUnitSystem } from '../../hooks/useAthlete';
 import { useOpenRace } from '../../hooks/useRaceDetail';
 import { useToday } from '../../hooks/useToday';
 import { formatRaceDate, formatShortRaceDate } from '../../lib/dates/formatDate';
-import { FIT_LABELS, getFitLevel, getRowWarning, LIMITER_LABELS } from '../../lib/prediction/predictionLabels';
+import { FIT_LABELS, getFitLevel, getRowWarning } from '../../lib/prediction/predictionLabels';
 import type { Prediction } from '../../lib/prediction/predictRace';
 import { formatDurationRange } from '../../lib/units/duration';
 import { formatDistance, formatElevation, formatWholeDistance } from '../../lib/units/quantity';
 import { Badge, type BadgeProps } from '../ui/Badge';
+import { joinUnbroken } from '../ui/joinUnbroken';
 import { Text } from '../ui/Text';
 import { Touchable } from '../ui/Touchable';
 import { FitRing } from './FitRing';
@@ -24,6 +25,12 @@ interface RaceRowProps {
   badge?: BadgeProps;
 }
 
+const MAX_NEARBY_KM = 2;
+
+function describeTravel(travelKm: number, unitSystem: UnitSystem): string {
+  return travelKm < MAX_NEARBY_KM ? 'Nearby' : `${formatWholeDistance(travelKm, unitSystem)} away`;
+}
+
 function listBadges(prediction: Prediction | undefined, stateBadge: BadgeProps | undefined): BadgeProps[] {
   const stateBadges = stateBadge ? [stateBadge] : [];
   if (!prediction) return stateBadges;
@@ -31,7 +38,7 @@ function listBadges(prediction: Prediction | undefined, stateBadge: BadgeProps |
   const warning = getRowWarning(prediction);
   if (warning)
     return [...stateBadges, { label: warning.label, tone: warning.kind === 'cutoff' ? 'danger' : 'warning' }];
-  return [stateBadge ?? { label: LIMITER_LABELS[prediction.limiter] }];
+  return [stateBadge ?? { label: `Limiter: ${prediction.limiter}` }];
 }
 
 export function RaceRow({ race, prediction, travelKm, badge }: RaceRowProps): ReactElement {
@@ -41,7 +48,7 @@ export function RaceRow({ race, prediction, travelKm, badge }: RaceRowProps): Re
 
   const distance = formatDistance(race.distanceKm, unitSystem);
   const gain = formatElevation(race.gainM, unitSystem);
-  const location = travelKm === undefined ? race.city : `${formatWholeDistance(travelKm, unitSystem)} away`;
+  const location = travelKm === undefined ? race.city : describeTravel(travelKm, unitSystem);
   const range = prediction ? formatDurationRange(prediction) : 'Add numbers to predict';
   const badges = listBadges(prediction, badge);
   const facts = [formatShortRaceDate(race, today), distance, `↑ ${gain}`, location];
@@ -73,10 +80,7 @@ export function RaceRow({ race, prediction, travelKm, badge }: RaceRowProps): Re
             {race.name}
           </Text>
           <Text variant="caption" color="text-secondary">
-            {facts
-              .filter(Boolean)
-              .map((fact) => fact?.replaceAll(' ', '\u00a0'))
-              .join(' · ')}
+            {joinUnbroken(facts, ' · ')}
           </Text>
           <XStack flexWrap="wrap" alignItems="center" gap="xs">
             <Text

@@ -40,7 +40,7 @@ export function FilterChips({ filters, onChange, onOpenSheet }: FilterChipsProps
       keyboardShouldPersistTaps="handled"
       contentContainerStyle={{ paddingHorizontal: space.gutter, gap: space.sm }}
     >
-      <Chip label={SPORT_LABELS[filters.sport]} icon="sliders" isSelected onPress={() => onOpenSheet('filters')} />
+      <Chip label={SPORT_LABELS[filters.sport]} isSelected onPress={() => onOpenSheet('filters')} />
       {orderedChips.map(({ name, inactiveLabel, activeLabel, sheetName }) => (
         <Chip
           key={name}

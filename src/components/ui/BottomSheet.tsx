@@ -87,7 +87,13 @@ function MountedSheet({ isOpen, onClose, label, children }: BottomSheetProps): R
     >
       <Sheet.Overlay backgroundColor="scrim" opacity="1 enter:0 exit:0" transition="quick" onPress={requestClose} />
       <Sheet.Container>
-        <Sheet.Background backgroundColor="background" borderTopLeftRadius="lg" borderTopRightRadius="lg" />
+        <Sheet.Background
+          backgroundColor="background"
+          borderTopLeftRadius="lg"
+          borderTopRightRadius="lg"
+          borderTopWidth={1}
+          borderColor="divider"
+        />
         <YStack
           maxHeight={windowHeight - insets.top - space.lg}
           paddingBottom={Math.max(keyboardHeight, insets.bottom)}

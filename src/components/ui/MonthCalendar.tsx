@@ -1,15 +1,15 @@
 import type { ReactElement } from 'react';
 import { Calendar, type CalendarProps } from 'react-native-calendars';
-import { useThemeName, YStack } from 'tamagui';
+import { XStack, YStack } from 'tamagui';
 
 import type { ColorRole } from '../../theme/palettes';
-import { fontFamilies, size, textStyles } from '../../theme/tokens';
-import { usePalette } from '../../theme/usePalette';
-import { Icon } from './Icon';
+import { size } from '../../theme/tokens';
+import { IconButton } from './IconButton';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 
 const MONDAY = 1;
+const WEEKDAY_NAMES = ['Mon', 'Tue', 'Wed', 'Thu', 'Fri', 'Sat', 'Sun'];
 
 export interface DayMark {
   background: ColorRole;
@@ -24,10 +24,34 @@ interface MonthCalendarProps extends Pick<CalendarProps, 'initialDate' | 'minDat
   onSelectDate?: (date: string) => void;
 }
 
-export function MonthCalendar({ getDayMark, onSelectDate, ...calendarProps }: MonthCalendarProps): ReactElement {
-  const palette = usePalette();
-  const themeName = useThemeName();
+interface MonthHeaderProps {
+  month: { toString: (pattern: string) => string };
+  addMonth: (monthCount: number) => void;
+}
 
+/** Replaces the library's header, whose arrows have no role or label. */
+function MonthHeader({ month, addMonth }: MonthHeaderProps): ReactElement {
+  return (
+    <YStack paddingBottom="xs">
+      <XStack alignItems="center" justifyContent="space-between">
+        <IconButton icon="chevron-left" label="Previous month" color="accent" onPress={() => addMonth(-1)} />
+        <Text variant="heading" aria-live="polite">
+          {month.toString('MMMM yyyy')}
+        </Text>
+        <IconButton icon="chevron-right" label="Next month" color="accent" onPress={() => addMonth(1)} />
+      </XStack>
+      <XStack aria-hidden>
+        {WEEKDAY_NAMES.map((name) => (
+          <Text key={name} variant="small" color="text-secondary" flex={1} textAlign="center">
+            {name}
+          </Text>
+        ))}
+      </XStack>
+    </YStack>
+  );
+}
+
+export function MonthCalendar({ getDayMark, onSelectDate, ...calendarProps }: MonthCalendarProps): ReactElement {
   const renderDay: CalendarProps['dayComponent'] = ({ date, state, accessibilityLabel }) => {
     if (!date) return null;
     const mark = getDayMark(date.dateString);
@@ -68,24 +92,13 @@ export function MonthCalendar({ getDayMark, onSelectDate, ...calendarProps }: Mo
 
   return (
     <Calendar
-      // The calendar reads its theme once.
-      key={themeName}
       firstDay={MONDAY}
       hideExtraDays
       enableSwipeMonths
       dayComponent={renderDay}
-      renderArrow={(direction) => <Icon name={`chevron-${direction}`} color="accent" size={24} />}
+      customHeader={MonthHeader}
       style={{ paddingLeft: 0, paddingRight: 0 }}
-      theme={{
-        calendarBackground: 'transparent',
-        monthTextColor: palette.text,
-        textMonthFontFamily: fontFamilies.heading,
-        textMonthFontSize: textStyles.heading.fontSize,
-        textSectionTitleColor: palette['text-secondary'],
-        textDayHeaderFontFamily: fontFamilies.body,
-        textDayHeaderFontSize: textStyles.small.fontSize,
-        weekVerticalMargin: 0,
-      }}
+      theme={{ calendarBackground: 'transparent', weekVerticalMargin: 0 }}
       {...calendarProps}
     />
   );
