@@ -8,9 +8,15 @@ const INPUT_METHODS = {
   pasted: (page, text) => page.keyboard.insertText(text),
 };
 
+/** The preview selects a focused field's text in a timer, which a script can type ahead of. */
+async function clearField(page, label) {
+  await getField(page, label).clear();
+  await page.evaluate(() => new Promise((resolve) => setTimeout(resolve)));
+}
+
 for (const [methodName, enterText] of Object.entries(INPUT_METHODS)) {
   async function saveText(page, label, text) {
-    await getField(page, label).clear();
+    await clearField(page, label);
     await enterText(page, text);
     await pressButton(page, 'Save');
   }

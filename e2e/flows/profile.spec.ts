@@ -25,8 +25,7 @@ function getButton(page, name) {
 test('acceptance check 6: a pace of 1:10 blocks Save with a message', async ({ page }) => {
   await openProfileWith(page);
   await editNumber(page, 'Threshold pace');
-  await getField(page, 'Threshold pace').clear();
-  await page.keyboard.type('1:10');
+  await getField(page, 'Threshold pace').fill('1:10');
   await pressButton(page, 'Save');
 
   await expect(page.getByRole('alert')).toHaveText('Pace must be between 2:30 and 15:00');

@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 
 import { AccountRows } from '../../components/account/AccountRows';
 import { AlertUsageRow } from '../../components/alerts/AlertUsageRow';
+import { SubscriptionRow } from '../../components/billing/SubscriptionRow';
 import { DisputesRow } from '../../components/disputes/DisputesRow';
 import { SportNumbers } from '../../components/fitness/profile/SportNumbers';
 import { Divider } from '../../components/ui/Divider';
@@ -22,6 +23,7 @@ export default function ProfileRoute(): ReactElement {
       <SportNumbers />
       <Divider between="sections" />
       <SectionHeader title="Account" />
+      <SubscriptionRow />
       <AlertUsageRow />
       <DisputesRow />
       <AccountRows />
