@@ -1,9 +1,11 @@
 import { Toast, type ToastItemRenderProps } from '@tamagui/toast';
+import { usePathname } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Theme, XStack } from 'tamagui';
 
 import type { ToastData } from '../../hooks/feedback';
+import { useKeyboardHeight } from '../../hooks/useKeyboardHeight';
 import { size, space } from '../../theme/tokens';
 import { Icon } from './Icon';
 import { Text } from './Text';
@@ -47,12 +49,19 @@ function ToastCard({ toast, index, handleClose }: ToastItemRenderProps): ReactEl
   );
 }
 
-/** Shows the newest toast above the tab bar or a screen's footer. */
+/** Shows the newest toast above the tab bar or a footer, or at the top where it would cover what is being typed. */
 export function ToastHost(): ReactElement {
   const insets = useSafeAreaInsets();
-  const offset = { bottom: insets.bottom + size.tabBar + space.gutter, left: space.gutter, right: space.gutter };
+  const isKeyboardOpen = useKeyboardHeight() > 0;
+  const isOnChat = usePathname() === '/chat';
+  const offset = {
+    top: insets.top + space.sm,
+    bottom: insets.bottom + size.tabBar + space.gutter,
+    left: space.gutter,
+    right: space.gutter,
+  };
   return (
-    <Toast position="bottom-center" visibleToasts={1}>
+    <Toast position={isKeyboardOpen || isOnChat ? 'top-center' : 'bottom-center'} visibleToasts={1}>
       <Toast.Viewport offset={offset}>
         <Toast.List renderItem={(props) => <ToastCard {...props} />} />
       </Toast.Viewport>
