@@ -19,6 +19,10 @@ export default defineConfig({
     viewport: { width: 390, height: 844 },
     locale: 'en-IE',
     timezoneId: 'Europe/London',
+    storageState: {
+      cookies: [],
+      origins: [{ origin: APP_URL, localStorage: [{ name: 'dev.apiUrl', value: API_URL }] }],
+    },
     actionTimeout: 20_000,
     screenshot: 'only-on-failure',
     launchOptions: { executablePath: findChromium() },
@@ -47,7 +51,6 @@ export default defineConfig({
       command: `expo start dev --web --no-dev --port ${APP_PORT}`,
       url: `${APP_URL}/status`,
       env: {
-        EXPO_PUBLIC_API_PORT: API_PORT,
         EXPO_OFFLINE: '1',
         EXPO_NO_TELEMETRY: '1',
         EXPO_UNSTABLE_HEADLESS: '1',
