@@ -30,6 +30,10 @@ test('Profile of a rider', async ({ page }) => {
   await openApp(page, createEmail('rider'));
   await openTab(page, 'Profile');
   await captureScreen(page, 'profile-ride');
+
+  await editNumber(page, '20 min power');
+  await getField(page, '20 min power').fill('200');
+  await captureScreen(page, 'number-sheet-power');
 });
 
 test('Profile with old numbers and ten years of weeks, in miles', async ({ page }) => {
@@ -43,6 +47,10 @@ test('Profile with old numbers and ten years of weeks, in miles', async ({ page 
 
   await openHistory(page, 'Longest run');
   await captureScreen(page, 'history-one-entry');
+
+  await pressButton(page, /, Typed$/);
+  await pressButton(page, /^Delete entry/);
+  await captureScreen(page, 'history-empty');
 
   await pressButton(page, 'Back');
   await openHistory(page, 'Weekly distance');
