@@ -4,6 +4,8 @@ import { addDays, addYears, format, startOfISOWeek, subWeeks } from 'date-fns';
 
 import type { AthleteData, FitnessNumberData, SyncRecord, TrackedRaceData } from '../../src/api/schema.generated';
 
+const MAX_QUERY_LENGTH = 100;
+
 export const MANCHESTER = { homeLat: 53.48, homeLon: -2.24, homeCity: 'Manchester' };
 
 export interface AccountSeed {
@@ -75,7 +77,7 @@ export async function seedAccount(apiBaseUrl: string, seed: AccountSeed = {}) {
 
   const races = [];
   for (const { name, ...overrides } of seed.trackedRaces ?? []) {
-    const params = { query: name, dateFrom: getDateInDays(0) };
+    const params = { query: name.slice(0, MAX_QUERY_LENGTH), dateFrom: getDateInDays(0) };
     const race = (await api.get('/races/search', { params })).data.races.find((match) => match.name === name);
     if (!race) throw new Error(`No upcoming race has the name "${name}"`);
     races.push(race);
