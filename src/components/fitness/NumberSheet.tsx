@@ -59,6 +59,7 @@ function NumberEditor({ target, previewRace, onClose }: NumberSheetProps & { tar
   const form = useNumberForm(definition);
   const editedProfile = useEditedProfile(sport, selectEditsToSave(form.edits));
   const race = useAffectedRace(sport, previewRace);
+  const isPredictionInput = kind !== 'mass' || sport === 'ride';
   const before = race && currentProfile.summary && predictRace(race, currentProfile.summary, today);
   const after = race && editedProfile.summary && predictRace(race, editedProfile.summary, today);
 
@@ -77,7 +78,7 @@ function NumberEditor({ target, previewRace, onClose }: NumberSheetProps & { tar
     >
       <NumberFields form={form} inputs={definition.inputs} />
       {kind.startsWith('power') && <PowerCurveWarning powerByKind={getPowerByKind(editedProfile)} />}
-      {race && (before || after) ? (
+      {race && isPredictionInput && (before || after) ? (
         <EffectPreview raceName={race.name} before={before} after={form.isValid ? after : undefined} />
       ) : (
         kind === 'thresholdPace' && <EquivalentTimesCard paceSecPerKm={form.edits[0]?.value} />

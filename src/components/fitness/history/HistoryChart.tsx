@@ -17,6 +17,9 @@ const BOTTOM_MARGIN = 0.5;
 function getValueDomain(kind: FitnessNumberKind, values: number[]): [number, number] {
   const min = Math.min(...values);
   const max = Math.max(...values);
+  if (min === max) return [min, max];
+  if (kind === 'weeklyKm' || kind === 'longestKm') return [0, max];
+
   const margin = (max - min) * BOTTOM_MARGIN;
   return kind === 'thresholdPace' ? [max + margin, min] : [Math.max(0, min - margin), max];
 }

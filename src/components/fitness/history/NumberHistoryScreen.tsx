@@ -49,43 +49,45 @@ export function NumberHistoryScreen({ kind, sport }: HistorySubject): ReactEleme
   );
 
   return (
-    <Screen
-      isScrollable={!newestRow}
-      header={<BackBar />}
-      footer={newestRow && <Button label="Update" icon="edit-2" onPress={edit} />}
-    >
-      {newestRow ? (
-        <FlashList
-          data={rows}
-          keyExtractor={(row) => row.entry.id}
-          renderItem={({ item }) => <EntryRow row={item} onSelect={setSelectedEntry} />}
-          // A new entry is inserted at the top, where it should be seen instead of scrolled past.
-          maintainVisibleContentPosition={{ disabled: true }}
-          ListHeaderComponent={
-            <>
-              {title}
-              <HistorySummary kind={kind} rows={rows} newestRow={newestRow} />
-              <SectionHeader title="Entries">
-                <Text variant="caption" color="text-secondary">
-                  {formatDecimal(rows.length)} in all
-                </Text>
-              </SectionHeader>
-            </>
-          }
-        />
-      ) : (
-        <>
-          {title}
-          <EmptyState
-            icon="trending-up"
-            title="No entries yet"
-            message={describeNumber({ kind, sport })}
-            action={{ label: 'Add an entry', onPress: edit }}
+    <>
+      <Screen
+        isScrollable={!newestRow}
+        header={<BackBar />}
+        footer={newestRow && <Button label="Update" icon="edit-2" onPress={edit} />}
+      >
+        {newestRow ? (
+          <FlashList
+            data={rows}
+            keyExtractor={(row) => row.entry.id}
+            renderItem={({ item }) => <EntryRow row={item} onSelect={setSelectedEntry} />}
+            // A new entry is inserted at the top, where it should be seen instead of scrolled past.
+            maintainVisibleContentPosition={{ disabled: true }}
+            ListHeaderComponent={
+              <>
+                {title}
+                <HistorySummary kind={kind} rows={rows} newestRow={newestRow} />
+                <SectionHeader title="Entries">
+                  <Text variant="caption" color="text-secondary">
+                    {formatDecimal(rows.length)} in all
+                  </Text>
+                </SectionHeader>
+              </>
+            }
           />
-        </>
-      )}
+        ) : (
+          <>
+            {title}
+            <EmptyState
+              icon="trending-up"
+              title="No entries yet"
+              message={describeNumber({ kind, sport })}
+              action={{ label: 'Add an entry', onPress: edit }}
+            />
+          </>
+        )}
+      </Screen>
       <EntrySheets entry={selectedEntry} onCorrect={setTarget} onClose={() => setSelectedEntry(undefined)} />
       <NumberSheet target={target} onClose={() => setTarget(undefined)} />
-    </Screen>
+    </>
   );
 }
