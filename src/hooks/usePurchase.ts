@@ -19,10 +19,13 @@ export interface Purchase {
 /** Tracks one purchase or restore at a time. The timeout allows a new attempt, but a late answer still counts. */
 export function usePurchase(): Purchase {
   const { hasUnsentReceipt } = useSubscription();
-  const [attempt, setAttempt] = useState<{ kind: PurchaseKind; status: PurchaseStatus }>();
+  const [attempt, setAttempt] = useState<{ kind: PurchaseKind; status: PurchaseStatus }>({
+    kind: 'purchase',
+    status: hasUnsentReceipt ? 'queued' : 'idle',
+  });
   const requestRef = useRef<Promise<PurchaseResult>>(undefined);
   const isBusyRef = useRef(false);
-  const busyKind = attempt?.status === 'waiting' || attempt?.status === 'slow' ? attempt.kind : undefined;
+  const busyKind = attempt.status === 'waiting' || attempt.status === 'slow' ? attempt.kind : undefined;
 
   useEffect(() => {
     if (busyKind === undefined) return;
@@ -51,8 +54,8 @@ export function usePurchase(): Purchase {
   function getStatus(): PurchaseStatus {
     if (hasUnsentReceipt && busyKind === undefined) return 'queued';
     // Sync has sent the queued receipt. On the free tier, that means that it did not grant Season.
-    if (attempt?.status === 'queued') return 'rejected';
-    return attempt?.status ?? 'idle';
+    if (attempt.status === 'queued') return 'rejected';
+    return attempt.status;
   }
 
   return { status: getStatus(), busyKind, start: (kind) => void runAttempt(kind) };

@@ -44,7 +44,7 @@ export function TierComparison({ reason, offer }: { reason?: PaywallReason; offe
   return (
     <SummaryCard gap={0} paddingHorizontal="lg" paddingTop="lg" paddingBottom="sm">
       {offer && (
-        <XStack paddingBottom="sm" alignItems="baseline" columnGap="sm" flexWrap="wrap">
+        <XStack paddingBottom="md" alignItems="baseline" columnGap="sm" flexWrap="wrap">
           <Text variant="title">{offer.priceText}</Text>
           <Text color="text-secondary">a {offer.billingPeriod} for Season</Text>
         </XStack>

@@ -14,6 +14,8 @@ import { Text } from '../ui/Text';
 import { SplitChart } from './SplitChart';
 import { SplitTable } from './SplitTable';
 
+const HILLY_GAIN_M_PER_KM = 15;
+
 const STRATEGY_OPTIONS = [
   { value: 'even', label: 'Even splits' },
   { value: 'negative', label: 'Negative splits' },
@@ -25,7 +27,7 @@ const STRATEGY_CAPTIONS: Record<SplitStrategy, string> = {
 };
 
 export function PacingSection({ view, target }: { view: TrackedRaceView; target: RaceTarget }): ReactElement {
-  const { race, isActive, prediction } = view;
+  const { race, isActive } = view;
   return (
     <>
       <SectionHeader title="Pacing">
@@ -46,7 +48,7 @@ export function PacingSection({ view, target }: { view: TrackedRaceView; target:
       </YStack>
       <SplitTable sport={race.sport} splits={target.splits} />
       <Divider />
-      {isActive && prediction?.limiter === 'climbing' && (
+      {isActive && race.gainM / race.distanceKm >= HILLY_GAIN_M_PER_KM && (
         <YStack paddingHorizontal="gutter" paddingTop="lg">
           <Banner
             icon="trending-up"

@@ -9,6 +9,7 @@ import { findRoleView, listRoleCandidates } from '../../lib/plan/seasonSchedule'
 import { setRaceRole } from '../../store/trackingActions';
 import { Divider } from '../ui/Divider';
 import { EmptyState } from '../ui/EmptyState';
+import { BlockGuide } from './BlockGuide';
 import { RaceChoiceRow } from './RaceChoiceRow';
 
 /** Asks for a peak race, or for a race to track when there is none to choose from. */
@@ -46,7 +47,8 @@ export function PeakPrompt(): ReactElement {
           />
         ))}
       </YStack>
-      <Divider />
+      <Divider between="sections" />
+      <BlockGuide />
     </YStack>
   );
 }

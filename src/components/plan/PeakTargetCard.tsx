@@ -34,7 +34,7 @@ export function PeakTargetCard({ view }: { view: TrackedRaceView }): ReactElemen
           </Text>
         </YStack>
         {target && (
-          <XStack paddingTop="md" gap="sm" flexWrap="wrap" borderTopWidth={1} borderColor="divider">
+          <XStack paddingTop="md" gap="xs" flexWrap="wrap" borderTopWidth={1} borderColor="divider">
             {target.splits.map(({ endKm, elapsedSec }, index) => (
               <YStack key={endKm} flexGrow={1}>
                 <Text variant="label" color="text-secondary">

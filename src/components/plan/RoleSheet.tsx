@@ -9,6 +9,7 @@ import { findRoleView, type KeyRole, listRoleCandidates } from '../../lib/plan/s
 import { setRaceRole } from '../../store/trackingActions';
 import { BottomSheet } from '../ui/BottomSheet';
 import { Button } from '../ui/Button';
+import { ListRow } from '../ui/ListRow';
 import { SheetContent } from '../ui/SheetContent';
 import { RaceChoiceRow } from './RaceChoiceRow';
 
@@ -33,7 +34,10 @@ export function RoleSheet({ role, onClose }: RoleSheetProps): ReactElement {
 
 function RoleChoices({ role, onClose }: { role: KeyRole; onClose: () => void }): ReactElement {
   const views = useActiveRaces();
-  const candidates = listRoleCandidates(views, useToday());
+  // Making the peak race the focus race would leave the plan without a peak.
+  const candidates = listRoleCandidates(views, useToday()).filter(
+    ({ trackedRace }) => role === 'peak' || trackedRace.role !== 'peak',
+  );
   const holder = findRoleView(views, role);
 
   function clearRole(raceId: string): void {
@@ -54,6 +58,9 @@ function RoleChoices({ role, onClose }: { role: KeyRole; onClose: () => void }):
   );
   return (
     <SheetContent title={`Choose your ${role} race`} description={ROLE_DESCRIPTIONS[role]} footer={footer} isFullWidth>
+      {candidates.length === 0 && (
+        <ListRow title="No other upcoming races" caption="Track one, and it will appear here." />
+      )}
       <YStack role="radiogroup" aria-label="Your upcoming races">
         {candidates.map((view) => (
           <RaceChoiceRow

@@ -1,14 +1,10 @@
 import { type ReactElement, useState } from 'react';
 import { YStack } from 'tamagui';
 
-import { useUnitSystem } from '../../hooks/useAthlete';
 import { useTier } from '../../hooks/useTier';
-import { useToday } from '../../hooks/useToday';
-import { formatRaceDate } from '../../lib/dates/formatDate';
 import { getRaceTarget } from '../../lib/plan/raceTarget';
 import type { TrackedRaceView } from '../../lib/tracking/trackedRaceView';
 import { formatDuration } from '../../lib/units/duration';
-import { formatDistance } from '../../lib/units/quantity';
 import { MissingNumbersCard } from '../fitness/MissingNumbersCard';
 import { CatalogChangeBanner } from '../race/CatalogChangeBanner';
 import { BackBar } from '../ui/BackBar';
@@ -24,12 +20,9 @@ import { TargetSummary } from './TargetSummary';
 /** The race-day target of an active race, or read-only of a completed one. */
 export function TargetScreen({ view }: { view: TrackedRaceView }): ReactElement {
   const { race, result, isActive } = view;
-  const today = useToday();
-  const unitSystem = useUnitSystem();
   const isLocked = useTier() === 'free';
   const [isSheetOpen, setIsSheetOpen] = useState(false);
-  const overline = `${formatRaceDate(race, today)} · ${formatDistance(race.distanceKm, unitSystem)}`;
-  const heading = <ScreenHeader overline={overline} title={race.name} isBelowBackBar />;
+  const heading = <ScreenHeader overline={race.name} title="Race-day target" isBelowBackBar />;
 
   if (isLocked) {
     return (

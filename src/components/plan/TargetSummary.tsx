@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { XStack, YStack } from 'tamagui';
+import { YStack } from 'tamagui';
 
 import type { Race } from '../../api/schema.generated';
 import { useUnitSystem } from '../../hooks/useAthlete';
@@ -8,6 +8,7 @@ import { describeRangePosition } from '../../lib/results/describeResult';
 import { getRangePosition } from '../../lib/results/judgeResult';
 import { formatDuration, formatDurationRange } from '../../lib/units/duration';
 import { SummaryCard } from '../ui/Card';
+import { joinUnbroken } from '../ui/joinUnbroken';
 import { RangeBar } from '../ui/RangeBar';
 import { Text } from '../ui/Text';
 
@@ -35,12 +36,9 @@ export function TargetSummary({ race, target }: { race: Race; target: RaceTarget
             marker={{ seconds: targetSec, color: getRangePosition(targetSec, range) === 'inside' ? 'text' : 'warning' }}
             summary={`Target ${formatDuration(targetSec)}. ${describeRangePosition(targetSec, range)}`}
           />
-          <XStack justifyContent="space-between" flexWrap="wrap" columnGap="md">
-            <Text variant="small">Predicted {formatDurationRange(range)}</Text>
-            <Text variant="small" color="text-secondary">
-              Middle {formatDuration(range.midSec)}
-            </Text>
-          </XStack>
+          <Text variant="small" color="text-secondary">
+            {joinUnbroken([`Predicted ${formatDurationRange(range)}`, `Middle ${formatDuration(range.midSec)}`], ' · ')}
+          </Text>
         </YStack>
       )}
     </SummaryCard>

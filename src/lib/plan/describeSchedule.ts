@@ -10,6 +10,11 @@ export const SCHEDULE_ENTRY_LABELS: Record<ScheduleEntryKind, string> = {
   unplanned: 'Free training',
 };
 
+const BLOCK_NOTES: Partial<Record<ScheduleEntryKind, string>> = {
+  build: 'add distance steadily',
+  taper: 'train less, stay sharp',
+};
+
 export function isRaceDay({ kind }: ScheduleEntry): boolean {
   return kind === 'peak' || kind === 'focus';
 }
@@ -21,8 +26,8 @@ export function describeEntry(entry: ScheduleEntry, today: string): { title: str
   if (isRaceDay(entry)) {
     return { title: race.name, caption: `${label} · ${start === today ? 'Today' : formatRaceDate(race, today)}` };
   }
-  const dates = formatDateRange(start, end, today);
-  return { title: label, caption: kind === 'recovery' ? `${dates} · after ${race.name}` : dates };
+  const note = kind === 'recovery' ? `after ${race.name}` : BLOCK_NOTES[kind];
+  return { title: label, caption: [formatDateRange(start, end, today), note].filter(Boolean).join(' · ') };
 }
 
 /** Today's entry and the one that follows it. */
