@@ -89,7 +89,7 @@ test('a race that was not finished is counted beside the hit rate', async ({ pag
   await page.getByRole('button', { name: 'Save result' }).click();
 
   await expect(getResultRow(page)).toHaveAccessibleName(/Did not finish/);
-  await expect(page.getByRole('button', { name: /^Track record, No hit rate yet.*1.not.finished$/ })).toBeVisible();
+  await expect(page.getByRole('button', { name: /^Track record, No hit rate yet.*1 not finished$/ })).toBeVisible();
 });
 
 test('a race that was never started can be dropped from the sheet', async ({ page }) => {

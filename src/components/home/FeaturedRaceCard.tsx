@@ -17,6 +17,8 @@ import { Badge } from '../ui/Badge';
 import { Button } from '../ui/Button';
 import { SummaryCard } from '../ui/Card';
 import { Divider } from '../ui/Divider';
+import { FittedFigure } from '../ui/FittedFigure';
+import { joinUnbroken } from '../ui/joinUnbroken';
 import { ScoreRing } from '../ui/ScoreRing';
 import { Text } from '../ui/Text';
 import { Touchable } from '../ui/Touchable';
@@ -37,8 +39,8 @@ export function FeaturedRaceCard({ view, onLogResult }: FeaturedRaceCardProps): 
 
   const prediction = race.isCancelled ? undefined : view.prediction;
   const overline = trackedRace.isGoal ? 'Goal race' : 'Next race';
-  const facts = `${formatRaceDate(race, today)} · ${formatDistance(race.distanceKm, unitSystem).replace(' ', '\u00a0')}`;
-  const spokenFacts = [`${overline}: ${race.name}`, facts, prediction && `readiness ${prediction.readiness} of 100`];
+  const facts = [formatRaceDate(race, today), formatDistance(race.distanceKm, unitSystem)];
+  const spokenFacts = [`${overline}: ${race.name}`, ...facts, prediction && `readiness ${prediction.readiness} of 100`];
   return (
     <SummaryCard>
       <Touchable aria-label={spokenFacts.filter(Boolean).join(', ')} onPress={() => openRace(view.catalogRace)}>
@@ -51,7 +53,7 @@ export function FeaturedRaceCard({ view, onLogResult }: FeaturedRaceCardProps): 
               {race.name}
             </Text>
             <Text variant="caption" color="text-secondary">
-              {facts}
+              {facts.join(' · ')}
             </Text>
           </YStack>
           {!race.isCancelled && <ScoreRing size="large" label="Readiness" score={prediction?.readiness} />}
@@ -74,7 +76,6 @@ export function FeaturedRaceCard({ view, onLogResult }: FeaturedRaceCardProps): 
 }
 
 function PredictedFinish({ prediction, onPress }: { prediction: Prediction; onPress: () => void }): ReactElement {
-  const isNarrow = useIsNarrowScreen();
   const limiter = `Limiter: ${LIMITER_LABELS[prediction.limiter].toLowerCase()}`;
   return (
     <Touchable onPress={onPress}>
@@ -84,9 +85,9 @@ function PredictedFinish({ prediction, onPress }: { prediction: Prediction; onPr
         </Text>
         {prediction.breakdown.isCutoffAtRisk && <Badge label="Cutoff at risk" tone="danger" />}
       </XStack>
-      <Text variant={isNarrow ? 'numeral' : 'title'}>{formatDurationRange(prediction)}</Text>
+      <FittedFigure>{formatDurationRange(prediction)}</FittedFigure>
       <Text variant="caption" color="text-secondary">
-        {limiter} · {formatConservativeTime(prediction.conservativeSec).replaceAll(' ', '\u00a0')}
+        {joinUnbroken([limiter, formatConservativeTime(prediction.conservativeSec)], ' · ')}
       </Text>
     </Touchable>
   );

@@ -11,6 +11,7 @@ import { shouldOfferStillCorrect } from '../../lib/fitness/trainingPrompts';
 import { formatQuantityParts, formatWholeDistance } from '../../lib/units/quantity';
 import { NumberSheet } from '../fitness/NumberSheet';
 import { Icon } from '../ui/Icon';
+import { joinUnbroken } from '../ui/joinUnbroken';
 import { ListRow } from '../ui/ListRow';
 import { ProgressBar } from '../ui/ProgressBar';
 import { Text } from '../ui/Text';
@@ -76,12 +77,12 @@ interface TargetCellProps {
 function TargetCell({ label, currentKm, targetKm, gain, onPress }: TargetCellProps): ReactElement {
   const unitSystem = useUnitSystem();
   const { value, unit } = formatQuantityParts(currentKm, 'distance', unitSystem, 0);
-  const target = formatWholeDistance(targetKm, unitSystem).replace(' ', '\u00a0');
+  const target = formatWholeDistance(targetKm, unitSystem);
   const suffix = gain ? `of ${target}` : unit;
-  const outlook = gain ? `+${gain.points} readiness at ${target}` : `Covers the ${target} needed`;
+  const outlook = gain ? [`+${gain.points} readiness`, `at ${target}`] : ['Covers the', `${target} needed`];
   return (
     <Touchable
-      aria-label={`${label}, ${value} ${suffix}, ${outlook}`}
+      aria-label={`${label}, ${value} ${suffix}, ${outlook.join(' ')}`}
       accessibilityHint="Updates this number"
       onPress={onPress}
       style={{ flex: 1 }}
@@ -101,7 +102,7 @@ function TargetCell({ label, currentKm, targetKm, gain, onPress }: TargetCellPro
         </XStack>
         <ProgressBar fraction={currentKm / targetKm} label={label} color="success" />
         <Text variant="small" color="text-secondary" marginTop="xs">
-          {outlook}
+          {joinUnbroken(outlook, ' ')}
         </Text>
       </YStack>
     </Touchable>

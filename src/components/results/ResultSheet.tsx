@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { type ReactElement, useState } from 'react';
 
 import { useDebouncedValue } from '../../hooks/useDebouncedValue';
 import { type ResultEditorCallbacks, useResultEditor } from '../../hooks/useResultEditor';
@@ -7,7 +7,6 @@ import { BottomSheet } from '../ui/BottomSheet';
 import { PaceOffer } from './PaceOffer';
 import { ResultForm } from './ResultForm';
 
-/** The offer's buttons replace Save, so the second tap of a double tap must not reach them. */
 const OFFER_DELAY_MS = 500;
 
 interface ResultSheetProps extends ResultEditorCallbacks {
@@ -16,19 +15,36 @@ interface ResultSheetProps extends ResultEditorCallbacks {
 }
 
 /** Logs, edits or deletes the result of a race. */
-export function ResultSheet({ view, ...callbacks }: ResultSheetProps): ReactElement {
+export function ResultSheet({ view, onClose, onSaved }: ResultSheetProps): ReactElement {
+  const [saveCount, setSaveCount] = useState(0);
+  // The pace offer replaces the form, so the second tap of a double tap on Save must neither accept nor dismiss it.
+  const hasJustSaved = useDebouncedValue(saveCount, OFFER_DELAY_MS) !== saveCount;
+
+  function handleSaved(): void {
+    setSaveCount(saveCount + 1);
+    onSaved?.();
+  }
+
+  function handleDismiss(): void {
+    if (!hasJustSaved) onClose();
+  }
+
   return (
-    <BottomSheet isOpen={view !== undefined} onClose={callbacks.onClose} label="Race result">
-      {view && <ResultSteps view={view} {...callbacks} />}
+    <BottomSheet isOpen={view !== undefined} onClose={handleDismiss} label="Race result">
+      {view && <ResultSteps view={view} hasJustSaved={hasJustSaved} onClose={onClose} onSaved={handleSaved} />}
     </BottomSheet>
   );
 }
 
-function ResultSteps({ view, ...callbacks }: ResultEditorCallbacks & { view: TrackedRaceView }): ReactElement {
+interface ResultStepsProps extends ResultEditorCallbacks {
+  view: TrackedRaceView;
+  hasJustSaved: boolean;
+}
+
+function ResultSteps({ view, hasJustSaved, ...callbacks }: ResultStepsProps): ReactElement {
   const { save, remove, drop, saveError, paceSuggestion } = useResultEditor(view, callbacks);
-  const isOfferEnabled = useDebouncedValue(paceSuggestion !== undefined, OFFER_DELAY_MS);
   if (paceSuggestion) {
-    return <PaceOffer suggestion={paceSuggestion} isDisabled={!isOfferEnabled} onClose={callbacks.onClose} />;
+    return <PaceOffer suggestion={paceSuggestion} isDisabled={hasJustSaved} onClose={callbacks.onClose} />;
   }
   return <ResultForm view={view} saveError={saveError} onSave={save} onDelete={remove} onDrop={drop} />;
 }

@@ -27,7 +27,7 @@ function getHeaderText(trackRecord: TrackRecord): HeaderText {
   const caption = hitRate ? 'Finishes inside your range' : 'It starts with your first predicted finish';
   return {
     title: hitRate ?? 'No hit rate yet',
-    caption: didNotFinishCount > 0 ? `${caption} · ${didNotFinishCount}\u00a0not\u00a0finished` : caption,
+    caption: didNotFinishCount > 0 ? `${caption} · ${didNotFinishCount} not finished` : caption,
   };
 }
 
