@@ -19,6 +19,9 @@ interface ChipProps {
 
 export function Chip({ label, onPress, isSelected = false, icon, role = 'button', onRemove }: ChipProps): ReactElement {
   const color = isSelected ? 'accent' : 'text';
+  const restingBorderColor = isSelected ? 'accent-tint' : 'divider';
+  // Among choices, an outline marks the selection too, so that colour is not the only signal.
+  const isChosen = isSelected && role !== 'button';
   return (
     <XStack>
       <XStack
@@ -28,8 +31,8 @@ export function Chip({ label, onPress, isSelected = false, icon, role = 'button'
         left={0}
         right={0}
         borderRadius="full"
-        borderWidth={1}
-        borderColor={isSelected ? 'accent-tint' : 'divider'}
+        borderWidth={isChosen ? 2 : 1}
+        borderColor={isChosen ? 'accent' : restingBorderColor}
         backgroundColor={isSelected ? 'accent-tint' : 'surface'}
       />
       <Touchable
