@@ -29,7 +29,8 @@ test('chat composer states', async ({ page }) => {
   await openTab(page, 'Chat');
   await sendMessage(page, 'how fast will I be?');
   await page.evaluate(() => {
-    startworthyDev.nextTranscript = `put the Great North Run on my list please ${'… '.repeat(400)}`;
+    // Zero-width words keep the dictation running during the capture.
+    startworthyDev.nextTranscript = `put the Great North Run on my list please ${'\u200b '.repeat(400)}`;
   });
   await page.getByRole('button', { name: 'Dictate' }).click();
   await expect(page.getByText(/list please/)).toBeVisible();

@@ -1,6 +1,6 @@
 import { type ReactElement, useState } from 'react';
 
-import { AlertList } from '../components/alerts/AlertList';
+import { AlertList, type AlertSegment } from '../components/alerts/AlertList';
 import { AlertSheet } from '../components/alerts/AlertSheet';
 import { AlertsPlaceholder } from '../components/alerts/AlertsPlaceholder';
 import { BackBar } from '../components/ui/BackBar';
@@ -17,6 +17,7 @@ export default function AlertsRoute(): ReactElement {
   const { alerts, sentMatches, pausedMatches, usage } = useAlerts();
   const refresh = useAlertRefresh();
   const [draft, setDraft] = useState<AlertDraft>();
+  const [segment, setSegment] = useState<AlertSegment>();
 
   const hasList = usage !== undefined && alerts.length + sentMatches.length + pausedMatches.length > 0;
   const header = <ScreenHeader overline="New races for you" title="Alerts" isBelowBackBar />;
@@ -30,7 +31,15 @@ export default function AlertsRoute(): ReactElement {
         header={<BackBar actions={<IconButton icon="plus" label="New alert" onPress={openNewAlert} />} />}
       >
         {hasList ? (
-          <AlertList header={header} usage={usage} refresh={refresh} onCreate={openNewAlert} onEdit={setDraft} />
+          <AlertList
+            header={header}
+            usage={usage}
+            refresh={refresh}
+            chosenSegment={segment}
+            onChooseSegment={setSegment}
+            onCreate={openNewAlert}
+            onEdit={setDraft}
+          />
         ) : (
           <>
             {header}
@@ -38,7 +47,7 @@ export default function AlertsRoute(): ReactElement {
           </>
         )}
       </Screen>
-      <AlertSheet draft={draft} onClose={() => setDraft(undefined)} />
+      <AlertSheet draft={draft} onClose={() => setDraft(undefined)} onCreated={() => setSegment('alerts')} />
     </>
   );
 }

@@ -14,6 +14,7 @@ import { usePush } from './usePush';
 export function useSaveAlert(
   savedAlert: Alert | undefined,
   onSaved: () => void,
+  onCreated: (() => void) | undefined,
 ): ReturnType<typeof useAsyncAction<AlertCriteria>> {
   const { alerts } = useAlerts();
   const { isRegistered, requestPermission } = usePush();
@@ -25,12 +26,11 @@ export function useSaveAlert(
     // An earlier attempt with other criteria may have reached the server although its response was lost.
     if (!alert.active || !hasSameCriteria(alert, criteria)) await updateAlert(alert.id, { ...criteria, active: true });
     onSaved();
+    onCreated?.();
 
     const canPush = alerts.length === 0 ? (await requestPermission()) === 'granted' : isRegistered !== false;
-    showSuccess(canPush ? 'Alert set' : 'Alert set. Matches show in the app only', {
-      label: 'View',
-      onPress: () => router.navigate('/alerts'),
-    });
+    const viewAction = onCreated ? undefined : { label: 'View', onPress: () => router.navigate('/alerts') };
+    showSuccess(canPush ? 'Alert set' : 'Alert set. Matches show in the app only', viewAction);
   }
 
   return useAsyncAction('saveAlert', async (criteria: AlertCriteria) => {

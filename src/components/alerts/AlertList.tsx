@@ -1,5 +1,5 @@
 import { FlashList } from '@shopify/flash-list';
-import { type ReactElement, type ReactNode, useState } from 'react';
+import { type ReactElement, type ReactNode } from 'react';
 import { YStack } from 'tamagui';
 
 import type { Alert, AlertMatch, AlertUsage } from '../../api/schema.generated';
@@ -20,7 +20,10 @@ import { AlertUsageCard } from './AlertUsageCard';
 import { MatchRow } from './MatchRow';
 import { PushNotice } from './PushNotice';
 
-type Segment = 'matches' | 'alerts';
+const PAUSED_CAPTION =
+  'These came after your free alerts ran out. We send them next month, soonest race first, or now with Season.';
+
+export type AlertSegment = 'matches' | 'alerts';
 
 type Row = { id: string } & (
   | { type: 'alert'; alert: Alert }
@@ -57,23 +60,28 @@ interface AlertListProps {
   header: ReactNode;
   usage: AlertUsage;
   refresh: Refresh;
+  /** Until the athlete chooses, the list shows matches if there are any. */
+  chosenSegment: AlertSegment | undefined;
+  onChooseSegment: (segment: AlertSegment) => void;
   onCreate: () => void;
   onEdit: (alert: Alert) => void;
 }
 
-export function AlertList({ header, usage, refresh, onCreate, onEdit }: AlertListProps): ReactElement {
+export function AlertList(props: AlertListProps): ReactElement {
+  const { header, usage, refresh, chosenSegment, onChooseSegment, onCreate, onEdit } = props;
   const { alerts, sentMatches, pausedMatches } = useAlerts();
   const today = useToday();
   const matchCount = sentMatches.length + pausedMatches.length;
-  const [chosenSegment, setChosenSegment] = useState<Segment>();
   const segment = chosenSegment ?? (matchCount > 0 ? 'matches' : 'alerts');
 
   const resetDate = formatShortDate(getResetDate(today), today);
-  const pausedCaption = `Sent from ${resetDate}, soonest race first, or straight away with Season.`;
   const rows =
     segment === 'alerts'
       ? alerts.map((alert): Row => ({ type: 'alert', id: alert.id, alert }))
-      : [...buildSection(pausedMatches, 'Over your limit', pausedCaption), ...buildSection(sentMatches, 'Sent to you')];
+      : [
+          ...buildSection(pausedMatches, `Paused until ${resetDate}`, PAUSED_CAPTION),
+          ...buildSection(sentMatches, 'Sent to you'),
+        ];
 
   function renderRow({ item: row }: { item: Row }): ReactElement {
     if (row.type === 'section') return <SectionTitle title={row.title} caption={row.caption} />;
@@ -98,14 +106,14 @@ export function AlertList({ header, usage, refresh, onCreate, onEdit }: AlertLis
             <RefreshNotice refresh={refresh} offlineMessage="New matches will appear when you’re back online." />
             <AlertUsageCard usage={usage} />
             <PushNotice />
-            <SegmentedControl<Segment>
+            <SegmentedControl<AlertSegment>
               label="Show"
               options={[
                 { value: 'matches', label: `Matches (${matchCount})` },
                 { value: 'alerts', label: `Your alerts (${alerts.length})` },
               ]}
               value={segment}
-              onChange={setChosenSegment}
+              onChange={onChooseSegment}
             />
           </YStack>
         </>

@@ -17,22 +17,24 @@ interface AlertSheetProps {
   /** The sheet is open while this is defined. A saved alert is edited, and a draft becomes a new alert. */
   draft: AlertDraft | Alert | undefined;
   onClose: () => void;
+  /** Shows the new alert. Without it, the toast links to the Alerts screen. */
+  onCreated?: () => void;
 }
 
-export function AlertSheet({ draft, onClose }: AlertSheetProps): ReactElement {
+export function AlertSheet({ draft, ...callbacks }: AlertSheetProps): ReactElement {
   return (
-    <BottomSheet isOpen={draft !== undefined} onClose={onClose} label="Race alert">
-      {draft && <AlertForm draft={draft} onClose={onClose} />}
+    <BottomSheet isOpen={draft !== undefined} onClose={callbacks.onClose} label="Race alert">
+      {draft && <AlertForm draft={draft} {...callbacks} />}
     </BottomSheet>
   );
 }
 
-function AlertForm({ draft, onClose }: { draft: AlertDraft | Alert; onClose: () => void }): ReactElement {
+function AlertForm({ draft, onClose, onCreated }: AlertSheetProps & { draft: AlertDraft | Alert }): ReactElement {
   const savedAlert = 'id' in draft ? draft : undefined;
   const home = getHomePoint(useAthlete()) ?? (savedAlert && getHomePoint(savedAlert));
   const [values, setValues] = useState<AlertDraft>(draft);
   const [isConfirmingDelete, setIsConfirmingDelete] = useState(false);
-  const { run: saveAlert, isPending, error } = useSaveAlert(savedAlert, onClose);
+  const { run: saveAlert, isPending, error } = useSaveAlert(savedAlert, onClose, onCreated);
   const criteria = buildAlertCriteria(values, home);
 
   if (savedAlert && isConfirmingDelete) {

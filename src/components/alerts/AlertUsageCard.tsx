@@ -6,6 +6,7 @@ import { openPaywall } from '../../hooks/openPaywall';
 import { useToday } from '../../hooks/useToday';
 import { getResetDate } from '../../lib/alerts/getResetDate';
 import { formatShortDate } from '../../lib/dates/formatDate';
+import { formatCount } from '../../lib/units/decimal';
 import { Button } from '../ui/Button';
 import { SummaryCard } from '../ui/Card';
 import { Text } from '../ui/Text';
@@ -38,7 +39,7 @@ export function AlertUsageCard({ usage: { sentCount, monthlyLimit } }: { usage: 
         </Text>
         <XStack alignItems="baseline" justifyContent="space-between" flexWrap="wrap" columnGap="md">
           <Text variant="title">
-            {isLimited ? `${Math.min(sentCount, monthlyLimit)} of ${monthlyLimit}` : sentCount}
+            {isLimited ? `${Math.min(sentCount, monthlyLimit)} of ${monthlyLimit}` : formatCount(sentCount, 'race')}
           </Text>
           <Text variant="caption" color="text-secondary">
             {isLimited ? `Resets on ${resetDate}` : 'No limit with Season'}

@@ -19,7 +19,7 @@ export function AlertsPlaceholder({ isLoaded, refresh, onCreate }: AlertsPlaceho
       <EmptyState
         icon="bell"
         title="Hear about it first"
-        message="Say what kind of race you’re after, and we’ll tell you when a new one appears and how it fits."
+        message="Say what kind of race you want, and we’ll tell you when a new one appears."
         action={{ label: 'Create an alert', onPress: onCreate }}
       />
     );

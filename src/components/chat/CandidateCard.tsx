@@ -33,7 +33,9 @@ export function CandidateCard({ message, type }: { message: ChatMessage; type: R
         <Text variant="overline" color={type === 'drop' ? 'danger' : 'accent'} role="heading" aria-level={2}>
           {RACE_ACTION_WORDING[type].candidateQuestion}
         </Text>
-        <Text>{message.text}</Text>
+        <Text variant="caption" color="text-secondary">
+          {message.text}
+        </Text>
       </YStack>
       {message.candidateRaceIds?.map((raceId) => (
         <CandidateRow

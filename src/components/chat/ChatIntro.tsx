@@ -61,7 +61,7 @@ export function ChatIntro({ onSendExample }: { onSendExample: (text: string) => 
           <IconTile icon="message-circle" size={56} />
         </XStack>
         <Text variant="caption" color="text-secondary">
-          Add, drop or register for a race, or update a number, in your own words. {CONFIRMATION_NOTE}
+          Use your own words. {CONFIRMATION_NOTE}
         </Text>
       </SummaryCard>
       <SectionHeader title="Try one" />

@@ -7,9 +7,11 @@ import { useRacePrediction } from '../../hooks/useRacePrediction';
 import { useToday } from '../../hooks/useToday';
 import { formatRaceDate } from '../../lib/dates/formatDate';
 import { FIT_LABELS, getFitLevel, getRowWarning } from '../../lib/prediction/predictionLabels';
+import type { Prediction } from '../../lib/prediction/predictRace';
 import { formatDurationRange } from '../../lib/units/duration';
 import { formatDistance } from '../../lib/units/quantity';
-import { FitRing } from '../race/FitRing';
+import { FIT_TONES, FitRing } from '../race/FitRing';
+import { Badge, type BadgeProps } from '../ui/Badge';
 import { Text } from '../ui/Text';
 import { Touchable } from '../ui/Touchable';
 
@@ -20,6 +22,14 @@ interface ChatRaceSummaryProps {
   onPress: () => void;
 }
 
+function getVerdict(prediction: Prediction): BadgeProps {
+  const warning = getRowWarning(prediction);
+  if (warning?.kind === 'cutoff') return { label: warning.label, tone: 'danger' };
+
+  const fitLevel = getFitLevel(prediction.fitScore);
+  return { label: FIT_LABELS[fitLevel], tone: FIT_TONES[fitLevel] };
+}
+
 export function ChatRaceSummary({ race, actionLabel, onPress }: ChatRaceSummaryProps): ReactElement {
   const { prediction } = useRacePrediction(race);
   const date = formatRaceDate(race, useToday());
@@ -27,10 +37,15 @@ export function ChatRaceSummary({ race, actionLabel, onPress }: ChatRaceSummaryP
   // The city tells races of similar names apart, unless the name already says it.
   const city = race.city !== undefined && !race.name.includes(race.city) ? race.city : undefined;
   const facts = [date, distance, city].filter(Boolean).join(' · ');
-  const verdict = prediction
-    ? `${getRowWarning(prediction)?.label ?? FIT_LABELS[getFitLevel(prediction.fitScore)]} · ${formatDurationRange(prediction)}`
-    : 'Add numbers to predict';
-  const spokenFacts = [`${actionLabel} ${race.name}`, facts, prediction && `fit ${prediction.fitScore}`, verdict];
+  const range = prediction ? formatDurationRange(prediction) : 'Add numbers to predict';
+  const verdict = prediction && getVerdict(prediction);
+  const spokenFacts = [
+    `${actionLabel} ${race.name}`,
+    facts,
+    prediction && `fit ${prediction.fitScore}`,
+    range,
+    verdict?.label,
+  ];
 
   return (
     <Touchable aria-label={spokenFacts.filter(Boolean).join(', ')} onPress={() => onPress()}>
@@ -40,9 +55,12 @@ export function ChatRaceSummary({ race, actionLabel, onPress }: ChatRaceSummaryP
           <Text variant="caption" color="text-secondary">
             {facts}
           </Text>
-          <Text variant={prediction ? 'captionStrong' : 'caption'} color={prediction ? 'text' : 'text-secondary'}>
-            {verdict}
-          </Text>
+          <XStack flexWrap="wrap" alignItems="center" columnGap="sm" rowGap="xs">
+            <Text variant={prediction ? 'captionStrong' : 'caption'} color={prediction ? 'text' : 'text-secondary'}>
+              {range}
+            </Text>
+            {verdict && <Badge {...verdict} />}
+          </XStack>
         </YStack>
         <FitRing score={prediction?.fitScore} />
       </XStack>

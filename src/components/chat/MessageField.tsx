@@ -8,8 +8,6 @@ import { IconButton } from '../ui/IconButton';
 import { Text } from '../ui/Text';
 import { PulsingDots } from './PulsingDots';
 
-const MAX_TRANSCRIPT_LINE_COUNT = 4;
-
 const FieldFrame = styled(XStack, {
   flex: 1,
   minHeight: size.control,
@@ -68,7 +66,7 @@ export function MessageField({ value, onChangeText, onSubmit, onDictate, ref }: 
 export function LiveTranscript({ text }: { text: string }): ReactElement {
   return (
     <FieldFrame paddingRight="lg" paddingVertical="md" gap="md" borderColor="accent" backgroundColor="accent-tint">
-      <Text flex={1} color={text === '' ? 'text-secondary' : 'text'} numberOfLines={MAX_TRANSCRIPT_LINE_COUNT}>
+      <Text flex={1} color={text === '' ? 'text-secondary' : 'text'}>
         {text === '' ? 'Listening…' : text}
       </Text>
       <PulsingDots label="Listening" color="accent" />

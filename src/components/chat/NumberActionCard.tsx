@@ -50,10 +50,8 @@ export function NumberActionCard({ message, number }: { message: ChatMessage; nu
   const label = weekStart ? `Weekly ${sport} distance, ${formatWeekRange(weekStart)}` : getNumberLabel(kind, sport);
   const newValue = formatNumberValue(kind, value, unitSystem);
 
-  const settledProps = {
-    title: label,
-    onPress: () => router.navigate({ pathname: '/number/[kind]', params: { kind, sport } }),
-  };
+  const openHistory = (): void => router.navigate({ pathname: '/number/[kind]', params: { kind, sport } });
+  const settledProps = { title: label, link: { open: openHistory, settledAt: message.updatedAt } };
   if (message.confirmed) return <SettledCard {...settledProps} outcome="confirmed" status={`Set to ${newValue}`} />;
   if (message.confirmed === false) {
     return <SettledCard {...settledProps} outcome="declined" status={`Not changed to ${newValue}`} />;

@@ -35,7 +35,7 @@ export function RaceActionCard({ message, type, raceId }: RaceActionCardProps): 
   if (race === undefined) return <MessageBubble sender="assistant" text={message.text} />;
 
   const wording = RACE_ACTION_WORDING[type];
-  const settledProps = { title: race.name, onPress: () => openRace(race) };
+  const settledProps = { title: race.name, link: { open: () => openRace(race), settledAt: message.updatedAt } };
   if (message.confirmed) return <SettledCard {...settledProps} outcome="confirmed" status={wording.confirmedStatus} />;
   if (message.confirmed === false) {
     return <SettledCard {...settledProps} outcome="declined" status={wording.declinedStatus} />;

@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { YStack } from 'tamagui';
 
+import { isWithinDoubleTap } from '../../store/core/doubleTap';
 import type { ColorRole } from '../../theme/palettes';
 import { Card } from '../ui/Card';
 import { Icon, type IconName } from '../ui/Icon';
@@ -17,12 +18,12 @@ interface SettledCardProps {
   outcome: keyof typeof OUTCOME_ICONS;
   title: string;
   status: string;
-  /** Opens what the card is about. */
-  onPress?: () => void;
+  /** Opens what the card is about. `settledAt` is the ISO timestamp of the card's last change. */
+  link?: { open: () => void; settledAt: string };
 }
 
 /** The record of a card that can no longer be confirmed. */
-export function SettledCard({ outcome, title, status, onPress }: SettledCardProps): ReactElement {
+export function SettledCard({ outcome, title, status, link }: SettledCardProps): ReactElement {
   const isConfirmed = outcome === 'confirmed';
   const card = (
     <Card
@@ -40,12 +41,14 @@ export function SettledCard({ outcome, title, status, onPress }: SettledCardProp
           {status}
         </Text>
       </YStack>
-      {onPress && <Icon name="chevron-right" color="text-secondary" size={18} />}
+      {link && <Icon name="chevron-right" color="text-secondary" size={18} />}
     </Card>
   );
-  if (!onPress) return card;
+  if (!link) return card;
+
+  // The card replaces Confirm under the finger, so the second tap of a double tap lands on it.
   return (
-    <Touchable aria-label={`${title}, ${status}`} onPress={() => onPress()}>
+    <Touchable aria-label={`${title}, ${status}`} onPress={() => !isWithinDoubleTap(link.settledAt) && link.open()}>
       {card}
     </Touchable>
   );

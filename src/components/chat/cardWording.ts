@@ -30,6 +30,6 @@ export const RACE_ACTION_WORDING: Record<RaceActionType, RaceActionWording> = {
     candidateQuestion: 'Drop which race?',
     declineLabel: 'Keep it',
     confirmedStatus: 'Dropped from your races',
-    declinedStatus: 'Not dropped',
+    declinedStatus: 'Kept on your list',
   },
 };

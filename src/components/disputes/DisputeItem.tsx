@@ -35,7 +35,6 @@ export function DisputeItem({ dispute }: { dispute: LocalDispute }): ReactElemen
           </Text>
           <Text>{note}</Text>
         </YStack>
-        <DisputedValues values={values} />
         {status === 'resolved' ? (
           <YStack padding="md" gap="xs" borderRadius="md" backgroundColor="success-tint">
             <Text variant="overline" color="success">
@@ -48,6 +47,7 @@ export function DisputeItem({ dispute }: { dispute: LocalDispute }): ReactElemen
             {NEXT_STEPS[status]}
           </Text>
         )}
+        <DisputedValues values={values} />
       </YStack>
       <Divider between="sections" />
     </>

@@ -1,0 +1,25 @@
+import { buildTimestamp, TODAY } from '../../../test/support/builders';
+import { buildChatRows } from './chatRows';
+
+function buildMessage(id, date, time) {
+  return { id, role: 'user', text: id, at: buildTimestamp(date, time) };
+}
+
+function listRowNames(messages, pendingText) {
+  return buildChatRows(messages, pendingText, TODAY).map((row) => row.label ?? row.key);
+}
+
+it('puts a separator before each local day', () => {
+  const messages = [
+    buildMessage('a', '2026-12-31', '23:30'),
+    buildMessage('b', '2027-01-10', '00:30'),
+    buildMessage('c', '2027-01-10', '23:30'),
+    buildMessage('d', TODAY, '00:30'),
+  ];
+
+  expect(listRowNames(messages, undefined)).toEqual(['Thu 31 Dec 2026', 'a', 'Yesterday', 'b', 'c', 'Today', 'd']);
+});
+
+it('puts a pending message under today', () => {
+  expect(listRowNames([buildMessage('a', '2027-01-10')], 'add london')).toEqual(['Yesterday', 'a', 'Today', 'pending']);
+});
