@@ -3,6 +3,7 @@ import { API_URL } from '../support/addresses';
 import { openApp, openTab, setOffline } from '../support/app';
 import { captureScreen } from '../support/captureScreen';
 import { getMessageField, openChatWith, sendMessage, submitMessage } from '../support/chat';
+import { holdRequests } from '../support/network';
 import { expect, test } from '../support/test';
 
 test('chat from the first message', async ({ page }) => {
@@ -47,7 +48,7 @@ test('chat composer states', async ({ page }) => {
   await captureScreen(page, 'chat-offline');
 
   await setOffline(page, false);
-  await page.route(`${API_URL}/chat`, () => undefined);
+  await holdRequests(page, `${API_URL}/chat`);
   await submitMessage(page, 'add the Great North Run');
   await captureScreen(page, 'chat-waiting');
 });

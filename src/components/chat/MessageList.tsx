@@ -21,8 +21,9 @@ interface MessageListProps {
 export function MessageList({ messages, pendingText }: MessageListProps): ReactElement {
   const listRef = useRef<FlashListRef<ChatRow>>(null);
   const rows = buildChatRows(messages, pendingText, useToday());
+  // FlashList's own `scrollToEnd` is deferred, and throws if the list unmounts first.
   const { resume, handleResize, handleScroll } = useFollowListEnd(() =>
-    listRef.current?.scrollToEnd({ animated: false }),
+    listRef.current?.getNativeScrollRef()?.scrollToEnd({ animated: false }),
   );
 
   const handleSend = useEffectEvent(resume);
