@@ -12,6 +12,7 @@ import { formatDurationRange } from '../../lib/units/duration';
 import { formatDistance } from '../../lib/units/quantity';
 import { FIT_TONES, FitRing } from '../race/FitRing';
 import { Badge, type BadgeProps } from '../ui/Badge';
+import { joinUnbroken } from '../ui/joinUnbroken';
 import { Text } from '../ui/Text';
 import { Touchable } from '../ui/Touchable';
 
@@ -36,12 +37,12 @@ export function ChatRaceSummary({ race, actionLabel, onPress }: ChatRaceSummaryP
   const distance = formatDistance(race.distanceKm, useUnitSystem());
   // The city tells races of similar names apart, unless the name already says it.
   const city = race.city !== undefined && !race.name.includes(race.city) ? race.city : undefined;
-  const facts = [date, distance, city].filter(Boolean).join(' · ');
+  const facts = [date, distance, city];
   const range = prediction ? formatDurationRange(prediction) : 'Add numbers to predict';
   const verdict = prediction && getVerdict(prediction);
   const spokenFacts = [
     `${actionLabel} ${race.name}`,
-    facts,
+    ...facts,
     prediction && `fit ${prediction.fitScore}`,
     range,
     verdict?.label,
@@ -53,7 +54,7 @@ export function ChatRaceSummary({ race, actionLabel, onPress }: ChatRaceSummaryP
         <YStack flex={1} gap="xxs">
           <Text variant="heading">{race.name}</Text>
           <Text variant="caption" color="text-secondary">
-            {facts}
+            {joinUnbroken(facts, ' · ')}
           </Text>
           <XStack flexWrap="wrap" alignItems="center" columnGap="sm" rowGap="xs">
             <Text variant={prediction ? 'captionStrong' : 'caption'} color={prediction ? 'text' : 'text-secondary'}>
