@@ -1,4 +1,5 @@
 import { screen } from '@testing-library/react-native';
+import { Platform } from 'react-native';
 
 import { buildUnloggedRaceRecords } from '../support/raceRecords';
 import { enterText, openAppWith, press, pressAndroidBack } from '../support/renderApp';
@@ -43,10 +44,10 @@ it('drops the race when its result is deleted', async () => {
   expect(await screen.findByText('Nothing coming up')).toBeOnTheScreen();
 });
 
-it('asks before Android back discards a typed result', async () => {
+it('asks before it discards a typed result', async () => {
   await fillResult('5030', 7);
 
-  await pressAndroidBack();
+  await (Platform.OS === 'android' ? pressAndroidBack() : press('Close'));
 
   expect(await screen.findByText('Discard your changes?')).toBeOnTheScreen();
 });
