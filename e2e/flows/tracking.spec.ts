@@ -28,7 +28,7 @@ test('a purchase tracks the race that opened the Paywall', async ({ page }) => {
   await page.getByRole('button', { name: /^Subscribe/ }).click();
 
   await expect(page.getByRole('button', { name: 'Register', exact: true })).toBeVisible();
-  await page.getByRole('button', { name: 'Back' }).click();
+  await page.getByRole('button', { name: 'Back', exact: true }).click();
   await openTab(page, 'Races');
   await expect(getVisibleText(page, '3 tracked')).toBeVisible();
 });
@@ -71,7 +71,7 @@ test('the countdown follows a corrected date', async ({ page }) => {
   await page.getByRole('button', { name: /^Correct the date/ }).click();
   await page.getByRole('button', { name: /27 March 2027/ }).click();
   await page.getByRole('button', { name: 'Save Sat 27 Mar' }).click();
-  await page.getByRole('button', { name: 'Back' }).click();
+  await page.getByRole('button', { name: 'Back', exact: true }).click();
 
   await expect(page.getByRole('heading', { name: '26 days to go', level: 1 })).toBeVisible();
 });

@@ -79,3 +79,12 @@ test('result sheet and the locked track record', async ({ page }) => {
   await openTrackRecord(page);
   await captureScreen(page, 'track-record-locked');
 });
+
+test('date correction', async ({ page }) => {
+  await openAppWith(page, { trackedRaces: [{ name: 'Spring Half', dateOverride: getDateInDays(69) }] });
+  await page.getByRole('button', { name: /^Next race: Spring Half/ }).click();
+  await page.getByRole('button', { name: 'More actions' }).click();
+  await page.getByRole('button', { name: /^Correct the date/ }).click();
+  await expect(page.getByRole('button', { name: /^Save/ })).toBeVisible();
+  await captureScreen(page, 'race-date-sheet');
+});

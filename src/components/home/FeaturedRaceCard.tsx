@@ -53,7 +53,7 @@ export function FeaturedRaceCard({ view, onLogResult }: FeaturedRaceCardProps): 
               {race.name}
             </Text>
             <Text variant="caption" color="text-secondary">
-              {facts.join(' · ')}
+              {facts.join(isNarrow ? '\n' : ' · ')}
             </Text>
           </YStack>
           {!race.isCancelled && <ScoreRing size="large" label="Readiness" score={prediction?.readiness} />}

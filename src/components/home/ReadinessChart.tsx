@@ -42,7 +42,7 @@ export function ReadinessChart({ race }: { race: Race }): ReactElement | null {
       />
       {samples.length <= 1 && !hasPassed && (
         <Text position="absolute" left={0} right="lg" bottom={31} variant="small" color="text-secondary">
-          Your line starts today, a point a day
+          Your line starts today and grows from here
         </Text>
       )}
     </YStack>

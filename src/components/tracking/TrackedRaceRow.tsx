@@ -57,9 +57,11 @@ export function TrackedRaceRow({ view, isCompact = false }: TrackedRaceRowProps)
             >
               {range}
             </Text>
-            {badges.map((badge) => (
-              <Badge key={badge.label} {...badge} />
-            ))}
+            <XStack flexShrink={1} flexWrap="wrap" gap="xs">
+              {badges.map((badge) => (
+                <Badge key={badge.label} {...badge} />
+              ))}
+            </XStack>
           </XStack>
         </YStack>
       </XStack>
