@@ -3,6 +3,7 @@ import type { Page } from '@playwright/test';
 
 import { API_URL } from './addresses';
 import { openTab } from './app';
+import { failRequests } from './network';
 
 export async function pressButton(page: Page, name: string | RegExp) {
   await page.getByRole('button', { name, exact: true }).click();
@@ -33,9 +34,7 @@ export async function openSettings(page: Page) {
 
 /** Answers requests for `path` with an API error until the returned function is called. */
 export async function refuseRequests(page: Page, path: string, status: number, code: string) {
-  await page.route(API_URL + path, (route) =>
-    route.fulfill({ status, json: { code, message: 'Refused by the test' } }),
-  );
+  await failRequests(page, API_URL + path, status, code);
   return () => page.unroute(API_URL + path);
 }
 
@@ -76,8 +75,6 @@ export async function crashApp(page: Page) {
   const url = `${API_URL}/races/r_102`;
   await page.route(url, (route) => route.fulfill({ json: { id: 'r_102', name: 'Spring Half', sport: 'run' } }));
   await page.goto('/race/r_102');
-  // The preview covers the page with Expo's error overlay, which a release does not have.
-  await page.addStyleTag({ content: '#error-overlay, #error-toast { display: none }' });
   await page.getByRole('heading', { name: 'Something went wrong' }).waitFor();
   return () => page.unroute(url);
 }

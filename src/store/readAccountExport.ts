@@ -1,5 +1,6 @@
 import { type AccountExport, buildExport } from '../lib/export/buildExport';
 import { buildSeasonPlan } from '../lib/plan/buildSeasonPlan';
+import { buildChosenSchedule } from '../lib/plan/seasonSchedule';
 import { alertListStore, alertMatchListStore } from './alertStore';
 import { athleteStore } from './athleteStore';
 import { chatMessageListStore } from './chatStore';
@@ -15,13 +16,13 @@ import {
   readinessPointCollection,
   resultCollection,
   trackedRaceCollection,
+  trackedRaceViewStore,
 } from './trackingStore';
 
 /** Everything that the phone holds for the open account. It needs no connection. */
 export function readAccountExport(): AccountExport {
-  const activeViews = activeRaceViewStore.getState();
-  const peakRace = activeViews.find((view) => view.trackedRace.role === 'peak')?.race;
-  const focusRace = activeViews.find((view) => view.trackedRace.role === 'focus')?.race;
+  const today = todayStore.getState();
+  const schedule = buildChosenSchedule(trackedRaceViewStore.getState(), today);
   const email = sessionStore.getState().session?.email ?? '';
   return buildExport({
     exportedAt: new Date().toISOString(),
@@ -34,9 +35,9 @@ export function readAccountExport(): AccountExport {
     disputes: disputeListStore.getState(),
     chatMessages: chatMessageListStore.getState(),
     cachedRaces: raceCollection.getState().toArray(),
-    activeViews,
+    activeViews: activeRaceViewStore.getState(),
     frozenPredictions: predictionCollection.records.getState(),
     alertMatches: alertMatchListStore.getState(),
-    planBlocks: buildSeasonPlan({ today: todayStore.getState(), peakRace, focusRace }),
+    planBlocks: buildSeasonPlan({ today, peakRace: schedule?.peakRace, focusRace: schedule?.focusRace }),
   });
 }

@@ -1,8 +1,7 @@
-import { openURL } from 'expo-linking';
 import type { ReactElement } from 'react';
 import { YStack } from 'tamagui';
 
-import { showFailure } from '../../hooks/feedback';
+import { openLink } from '../../hooks/openLink';
 import { SummaryCard } from '../ui/Card';
 import { Divider } from '../ui/Divider';
 import { ListRow } from '../ui/ListRow';
@@ -23,10 +22,6 @@ const CREDITS = [
   { title: 'Oswald and Archivo', caption: 'Typefaces, SIL Open Font License 1.1', url: 'https://openfontlicense.org' },
   { title: 'Feather', caption: 'Icons by Cole Bemis, MIT License', url: 'https://feathericons.com' },
 ];
-
-function openLink(url: string): void {
-  openURL(url).catch(() => showFailure('We couldn’t open that link'));
-}
 
 export function CreditList(): ReactElement {
   return (

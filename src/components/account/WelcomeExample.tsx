@@ -1,14 +1,13 @@
 import type { ReactElement } from 'react';
-import { useWindowDimensions } from 'react-native';
 import { XStack, YStack } from 'tamagui';
 
 import { formatDurationRange } from '../../lib/units/duration';
 import type { ColorRole } from '../../theme/palettes';
+import { FittedFigure } from '../ui/FittedFigure';
 import { RangeBar } from '../ui/RangeBar';
 import { ScoreRing } from '../ui/ScoreRing';
 import { Text } from '../ui/Text';
 
-const MIN_WIDTH_FOR_TITLE = 360;
 const EXAMPLE_RANGE = { lowSec: 6538, midSec: 6740, highSec: 6942 };
 
 const OTHER_EXAMPLES: { name: string; verdict: string; score: number; color: ColorRole }[] = [
@@ -18,7 +17,6 @@ const OTHER_EXAMPLES: { name: string; verdict: string; score: number; color: Col
 
 /** An illustration of races ranked by fit, which screen readers announce as one image. */
 export function WelcomeExample(): ReactElement {
-  const isNarrow = useWindowDimensions().width < MIN_WIDTH_FOR_TITLE;
   const rangeText = formatDurationRange(EXAMPLE_RANGE);
   return (
     <YStack
@@ -39,7 +37,7 @@ export function WelcomeExample(): ReactElement {
           </YStack>
           <ScoreRing score={94} label="Fit" size="large" />
         </XStack>
-        <Text variant={isNarrow ? 'numeral' : 'title'}>{rangeText}</Text>
+        <FittedFigure>{rangeText}</FittedFigure>
         <RangeBar {...EXAMPLE_RANGE} summary={rangeText} />
       </YStack>
       {OTHER_EXAMPLES.map(({ name, verdict, score, color }, index) => (
