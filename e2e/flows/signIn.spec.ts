@@ -79,6 +79,13 @@ test.describe('the email screen', () => {
     await expect(page.getByRole('alert')).toContainText('try again in 42 min');
   });
 
+  test('goes back to Welcome when a link opened it', async ({ page }) => {
+    await page.goto('/sign-in');
+    await pressButton(page, 'Back');
+
+    await expect(page.getByRole('button', { name: 'Sign in with email' })).toBeVisible();
+  });
+
   test('gives up on a server that does not answer', async ({ page }) => {
     await page.route(`${API_URL}/auth/code`, () => undefined);
     await openEmailScreen(page);

@@ -5,15 +5,17 @@ import { crashApp, openSettings, pressButton, setStorageFull, truncateStoredNumb
 import { API_URL } from '../support/addresses';
 import { openAppWith, signIn } from '../support/app';
 import { captureScreen } from '../support/captureScreen';
+import { holdRequests } from '../support/network';
 import { expect, test } from '../support/test';
 
 test('restoring an account', async ({ page }) => {
-  await page.route(`${API_URL}/sync`, () => undefined);
+  await holdRequests(page, `${API_URL}/sync`);
   await signIn(page, createEmail('runner'));
   await expect(page.getByRole('heading', { name: 'Fetching your season' })).toBeVisible();
   await captureScreen(page, 'restoring');
 
   await page.route(`${API_URL}/sync`, (route) => route.abort());
+  await page.reload();
   await expect(page.getByRole('button', { name: 'Try again' })).toBeVisible();
   await captureScreen(page, 'restoring-failed');
 });

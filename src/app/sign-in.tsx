@@ -27,7 +27,10 @@ export default function SignInRoute(): ReactElement {
   });
 
   return (
-    <Screen header={<BackBar />} footer={<Button label="Send code" isBusy={codeRequest.isPending} onPress={submit} />}>
+    <Screen
+      header={<BackBar onBack={() => router.dismissTo('/welcome')} />}
+      footer={<Button label="Send code" isBusy={codeRequest.isPending} onPress={submit} />}
+    >
       <ScreenHeader overline="Sign in" title="What’s your email?" isBelowBackBar />
       <YStack padding="gutter" gap="lg">
         <FormTextField

@@ -20,13 +20,17 @@ const CODE_ERRORS: Partial<Record<RequestErrorCode, string>> = {
   code_attempts_exceeded: 'Too many wrong tries, so that code no longer works. Send a new one.',
 };
 
+function openEmailScreen(): void {
+  router.dismissTo('/sign-in');
+}
+
 export function CodeScreen({ email }: { email: string }): ReactElement {
   const entry = useCodeEntry(email);
   const { verifyError, resendError, resendDelaySec } = entry;
   const codeError = verifyError instanceof ApiRequestError ? CODE_ERRORS[verifyError.code] : undefined;
 
   return (
-    <Screen header={<BackBar />}>
+    <Screen header={<BackBar onBack={openEmailScreen} />}>
       <ScreenHeader overline="Sign in" title="Check your email" isBelowBackBar />
       <YStack padding="gutter" gap="lg">
         <Text color="text-secondary">
@@ -60,7 +64,7 @@ export function CodeScreen({ email }: { email: string }): ReactElement {
               onPress={entry.resendCode}
             />
           )}
-          <Button label="Change address" variant="ghost" onPress={() => router.dismissTo('/sign-in')} />
+          <Button label="Change address" variant="ghost" onPress={openEmailScreen} />
         </YStack>
       </YStack>
     </Screen>
