@@ -2,15 +2,18 @@ import type { Sport } from '../races/raceSchemas.js';
 import { answerNumberStatement } from './answerNumberStatement.js';
 import { answerRaceIntent, answerRaceName } from './answerRaceIntent.js';
 import type { ChatContext, ChatResponse } from './chatTypes.js';
-import { type Intent, type Refusal, parseMessage } from './parseMessage.js';
+import type { Refusal } from './findRefusal.js';
+import { type Intent, parseMessage } from './parseMessage.js';
 import type { RaceFinder } from './raceFinder.js';
 
 const REFUSAL_REPLIES: Record<Refusal, string> = {
   question:
     'I can’t answer questions, but Search shows how each race fits you. Tell me when you want to add, drop or register one.',
-  negation: 'OK, I’ll leave things as they are.',
+  negation: 'OK, I’ll leave things as they are. Tell me when you want a change.',
   uncertainty: 'No rush. Tell me when you’ve decided.',
   intention: 'Sounds like a plan. Tell me when it’s done and I’ll record it.',
+  otherPerson: 'I only keep your own races and numbers. If it’s yours, start with “I”, like “I signed up for Berlin”.',
+  otherAction: 'I can only add, drop or register a race. For other changes, open it in Races.',
   severalActions: 'One change at a time, please. Send the first and we’ll take it from there.',
 };
 
@@ -23,8 +26,9 @@ const EXAMPLES: Record<Sport, string> = {
 async function answerIntent(intent: Intent, context: ChatContext, raceFinder: RaceFinder): Promise<ChatResponse> {
   if (intent.type === 'refusal') return { text: REFUSAL_REPLIES[intent.refusal] };
   if (intent.type === 'setNumber') {
-    const raceResponse = intent.alternative && (await answerIntent(intent.alternative, context, raceFinder));
-    return raceResponse?.proposedAction ? raceResponse : answerNumberStatement(intent.text, context);
+    const raceResponse = intent.alternative && (await answerRaceIntent(intent.alternative, context, raceFinder));
+    if (raceResponse?.proposedAction) return raceResponse;
+    return intent.refusal ? { text: REFUSAL_REPLIES[intent.refusal] } : answerNumberStatement(intent.text, context);
   }
   if (intent.type !== 'noAction') return answerRaceIntent(intent, context, raceFinder);
   return (

@@ -16,7 +16,7 @@ const LIMITS: Record<FitnessNumberKind, { min: number; max: number }> = {
 
 const PROBLEM_REPLIES: Record<NumberProblem, string> = {
   severalNumbers: 'One number at a time, please. Send the first and we’ll take it from there.',
-  unclearValue: 'What’s the new number? Try “threshold pace 4:50”, “FTP 260” or “longest run 18 miles”.',
+  unclearValue: 'I need just your current number. Try “threshold pace 4:50”, “FTP 260” or “longest run 18 miles”.',
   otherPace: 'I only keep your threshold pace, the one you could hold for an hour. Try “threshold pace 4:50”.',
   otherPower: 'For how long? I keep power for 5 seconds and for 1, 5, 20 and 60 minutes. Try “20 min power 280”.',
   unfinishedWeek: 'I count finished weeks only. Tell me on Monday, like “ran 40 km last week”.',
@@ -68,6 +68,7 @@ export function answerNumberStatement(statement: string, context: ChatContext): 
   if (typeof statedNumber === 'string') return { text: PROBLEM_REPLIES[statedNumber] };
 
   const { kind, value, sport } = statedNumber;
-  if (value < LIMITS[kind].min || value > LIMITS[kind].max) return { text: describeLimits(statedNumber) };
+  if (value < LIMITS[kind].min || value > LIMITS[kind].max)
+    return { text: `${describeLimits(statedNumber)} Check it and send it again.` };
   return { text: describeChange(statedNumber), proposedAction: { type: 'setNumber', number: { kind, value, sport } } };
 }

@@ -3,12 +3,12 @@ import { format, parseISO } from 'date-fns';
 import type { Race } from '../races/raceSchemas.js';
 import type { RaceActionType } from './actionPhrases.js';
 import type { ChatContext, ChatResponse } from './chatTypes.js';
-import { isRequestedEdition, keepNextEditions, matchRaces } from './matchRaces.js';
+import { isRequestedEdition, keepNextEditions, matchRaces, preferNameMatches } from './matchRaces.js';
 import { splitWords } from './normalizeText.js';
 import type { RaceIntent } from './parseMessage.js';
 import type { RaceFinder } from './raceFinder.js';
-import { type RaceQuery, buildRaceQueries, getDistinctiveWords, isFillerWord } from './raceQuery.js';
-import { NAME_CONNECTORS, OPTIONAL_WORDS } from './raceVocabulary.js';
+import { type RaceQuery, buildRaceQueries, getDistinctiveWords } from './raceQuery.js';
+import { NAME_CONNECTORS, isFillerWord } from './raceVocabulary.js';
 import { scoreRace } from './scoreRace.js';
 
 const MAX_CANDIDATE_COUNT = 3;
@@ -18,7 +18,10 @@ const MISSING_NAME_REPLIES: Record<RaceActionType, string> = {
   drop: 'Which race? Give me its name, like “drop Manchester Marathon”.',
   register: 'Which race? Give me its name or its town, like “signed up for Berlin Marathon”.',
 };
-const NOT_TRACKED_REPLY = 'I can’t see that one on your list, so there’s nothing to drop.';
+const NOT_TRACKED_REPLY =
+  'I can’t see that one on your list, so there’s nothing to drop. If it’s in Races, send “drop” and just its name.';
+const SEVERAL_RACES_REPLY = 'One race at a time, please. Send the first and we’ll take it from there.';
+const SEARCH_HINT = 'Search has others like it.';
 const NOT_FOUND_REPLY = 'I couldn’t find that race. Try one race at a time by its name or town, or look in Search.';
 
 function describeProposal(type: RaceActionType, { name }: Race): string {
@@ -33,15 +36,21 @@ function isOpen(race: Race, today: string): boolean {
 
 function describeMissingEdition(races: [Race, ...Race[]], query: RaceQuery, today: string): string {
   const requestedRace = races.find((race) => isRequestedEdition(race, query));
-  if (requestedRace?.isCancelled) return `${requestedRace.name} has been cancelled.`;
-  if (requestedRace) return `${requestedRace.name} has already taken place.`;
+  if (requestedRace?.isCancelled) return `${requestedRace.name} has been cancelled. ${SEARCH_HINT}`;
+  if (requestedRace) return `${requestedRace.name} has already taken place. ${SEARCH_HINT}`;
 
   const nextRace = keepNextEditions(races.filter((race) => isOpen(race, today)))[0];
-  if (!nextRace) return `I don’t have that date for ${races[0].name}.`;
-  return `I don’t have that date. The next ${nextRace.name} is on ${format(parseISO(nextRace.date), 'd MMMM yyyy')}.`;
+  if (!nextRace) return `I don’t have that date for ${races[0].name}. ${SEARCH_HINT}`;
+  const nextDate = format(parseISO(nextRace.date), 'd MMMM yyyy');
+  return `I don’t have that date. The next ${nextRace.name} is on ${nextDate}. For that one, leave the date out.`;
 }
 
-function proposeAction(type: RaceActionType, races: [Race, ...Race[]], context: ChatContext): ChatResponse {
+function proposeAction(
+  type: RaceActionType,
+  races: [Race, ...Race[]],
+  query: RaceQuery,
+  context: ChatContext,
+): ChatResponse {
   const [race] = races;
   if (races.length > 1) {
     const hint = races.length > MAX_CANDIDATE_COUNT ? ' If it isn’t here, give me more of its name.' : '';
@@ -49,8 +58,10 @@ function proposeAction(type: RaceActionType, races: [Race, ...Race[]], context: 
     return { text: `Which one do you mean?${hint}`, proposedAction: { type }, candidates };
   }
   if (type === 'add' && context.trackedRaceIds.includes(race.id))
-    return { text: `${race.name} is already on your list.` };
-  return { text: describeProposal(type, race), proposedAction: { type, raceId: race.id }, race };
+    return { text: `${race.name} is already on your list. You’ll find it in Races.` };
+
+  const caveat = scoreRace(race, query.words)?.inexactWordCount ? 'This is the closest name I have. ' : '';
+  return { text: caveat + describeProposal(type, race), proposedAction: { type, raceId: race.id }, race };
 }
 
 function hasRaces(races: Race[]): races is [Race, ...Race[]] {
@@ -63,13 +74,17 @@ function answerMatches(
   query: RaceQuery,
   context: ChatContext,
 ): ChatResponse {
+  const isTracked = (race: Race): boolean => context.trackedRaceIds.includes(race.id);
   const editions = matches.filter((race) => isRequestedEdition(race, query));
-  if (type === 'drop') return hasRaces(editions) ? proposeAction(type, editions, context) : { text: NOT_TRACKED_REPLY };
+  if (type === 'drop') {
+    const races = preferNameMatches(editions, query);
+    return hasRaces(races) ? proposeAction(type, races, query, context) : { text: NOT_TRACKED_REPLY };
+  }
 
   const openEditions = editions.filter((race) => isOpen(race, context.today));
-  const trackedEditions = openEditions.filter((race) => context.trackedRaceIds.includes(race.id));
-  const races = type === 'register' && hasRaces(trackedEditions) ? trackedEditions : keepNextEditions(openEditions);
-  if (hasRaces(races)) return proposeAction(type, races, context);
+  const trackedEditions = type === 'register' ? preferNameMatches(openEditions, query).filter(isTracked) : [];
+  const races = hasRaces(trackedEditions) ? trackedEditions : keepNextEditions(openEditions);
+  if (hasRaces(races)) return proposeAction(type, races, query, context);
   return { text: describeMissingEdition(matches, query, context.today) };
 }
 
@@ -93,18 +108,24 @@ export async function answerRaceIntent(
   raceFinder: RaceFinder,
 ): Promise<ChatResponse> {
   const { type } = intent;
-  const queries = buildRaceQueries(intent, context.today).filter(({ words }) =>
-    words.some((word) => !OPTIONAL_WORDS.has(word)),
-  );
+  const { queries, nextListItem } = buildRaceQueries(intent, context.today);
   const trackedRaces = type === 'add' ? [] : await raceFinder.findRacesByIds(context.trackedRaceIds);
-
-  for (const query of queries) {
+  const findActionMatches = async (query: RaceQuery): Promise<Race[]> => {
     // "The half" can single out one of the athlete's own races, but not one of the catalog's.
     const isTrackedOnly = type === 'drop' || getDistinctiveWords(query).length === 0;
-    const matches = isTrackedOnly
+    return isTrackedOnly
       ? matchRaces(trackedRaces, query, context)
-      : await findMatches(query, trackedRaces, context, raceFinder);
-    if (hasRaces(matches)) return answerMatches(type, matches, query, context);
+      : findMatches(query, trackedRaces, context, raceFinder);
+  };
+
+  for (const query of queries) {
+    const matches = await findActionMatches(query);
+    if (!hasRaces(matches)) continue;
+
+    const otherMatches = nextListItem ? await findActionMatches(nextListItem) : [];
+    const hasSecondRace =
+      hasRaces(otherMatches) && !otherMatches.some(({ id }) => matches.some((race) => race.id === id));
+    return hasSecondRace ? { text: SEVERAL_RACES_REPLY } : answerMatches(type, matches, query, context);
   }
 
   if (type === 'drop' && queries.length > 0) return { text: NOT_TRACKED_REPLY };
@@ -120,10 +141,8 @@ export async function answerRaceName(
 ): Promise<ChatResponse | undefined> {
   if (splitWords(text).some((word) => isFillerWord(word) && !NAME_CONNECTORS.has(word))) return undefined;
 
-  const [query] = buildRaceQueries(
-    { type: 'add', textBefore: '', textAfter: text, isAboutSender: true },
-    context.today,
-  );
+  const intent = { type: 'add', textBefore: '', textAfter: text, isAboutSender: true } as const;
+  const [query] = buildRaceQueries(intent, context.today).queries;
   if (!query || getDistinctiveWords(query).length === 0) return undefined;
 
   const matches = await findMatches(query, [], context, raceFinder);

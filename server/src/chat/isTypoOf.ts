@@ -22,6 +22,7 @@ export function isTypoOf(typedWord: string, word: string): boolean {
     const hasSameLetters = [...new Set(typedWord)].sort().join() === [...new Set(word)].sort().join();
     return hasSameLetters && isWithinEditCount(typedWord, word, 1);
   }
-  if (typedWord.length <= MIN_LENGTH_FOR_ONE_EDIT && typedWord[0] !== word[0]) return false;
+  // Another first letter is usually another town ("Winchester", "Manchester").
+  if (typedWord[0] !== word[0]) return false;
   return isWithinEditCount(typedWord, word, word.length < MIN_LENGTH_FOR_TWO_EDITS ? 1 : 2);
 }

@@ -1,5 +1,6 @@
 import type { Race } from '../races/raceSchemas.js';
 import type { ChatContext } from './chatTypes.js';
+import { normalizeText, splitWords } from './normalizeText.js';
 import type { RaceQuery } from './raceQuery.js';
 import { type RaceScore, scoreRace } from './scoreRace.js';
 
@@ -41,9 +42,18 @@ export function keepNextEditions(races: Race[]): Race[] {
   );
 }
 
+/** Keeps the races with the most query words in their name: "London" is London Marathon before any race in London. */
+export function preferNameMatches(races: Race[], { words }: RaceQuery): Race[] {
+  const scores = races.flatMap((race) => scoreRace(race, words) ?? []);
+  const maxNameMatchCount = Math.max(...scores.map((score) => score.nameMatchCount));
+  return scores.filter((score) => score.nameMatchCount === maxNameMatchCount).map(({ race }) => race);
+}
+
 /** Returns the races that fit the query's words equally well, all editions included, most likely first. */
-export function matchRaces(races: Race[], { words }: RaceQuery, context: ChatContext): Race[] {
-  let scores = races.flatMap((race) => scoreRace(race, words) ?? []);
+export function matchRaces(races: Race[], { words, requiredWord }: RaceQuery, context: ChatContext): Race[] {
+  let scores = races
+    .filter(({ name }) => !requiredWord || splitWords(normalizeText(name)).includes(requiredWord))
+    .flatMap((race) => scoreRace(race, words) ?? []);
   const minInexactWordCount = Math.min(...scores.map((score) => score.inexactWordCount));
   scores = scores.filter((score) => score.inexactWordCount === minInexactWordCount);
   scores = preferScores(scores, (score) => score.isFullName);

@@ -1,21 +1,16 @@
+import { type ActionPhrase, type RaceActionType, findActionPhrases } from './actionPhrases.js';
 import {
-  ACTION_PATTERNS,
-  IMPERATIVE,
-  INTENTION,
-  KEYWORDS,
-  NEGATION,
-  QUESTION_OPENING,
-  REQUEST_PREFIX,
-  RETRACTION,
-  SHARED_SUBJECT,
-  UNCERTAINTY,
-  type RaceActionType,
-} from './actionPhrases.js';
+  type Refusal,
+  findActionRefusal,
+  findNumberRefusal,
+  isAboutSender,
+  isNegated,
+  isQuestion,
+} from './findRefusal.js';
 import { isTypoOf } from './isTypoOf.js';
-import { normalizeText, splitWords } from './normalizeText.js';
+import { createPhrasePattern, normalizeText, splitWords } from './normalizeText.js';
 import { findNumberKinds } from './parseNumberStatement.js';
-
-export type Refusal = 'question' | 'negation' | 'uncertainty' | 'intention' | 'severalActions';
+import { isFillerWord } from './raceVocabulary.js';
 
 export interface RaceIntent {
   type: RaceActionType;
@@ -29,29 +24,41 @@ export interface RaceIntent {
 interface NumberIntent {
   type: 'setNumber';
   text: string;
+  refusal?: Refusal;
   /** The other reading of a message such as "add the Threshold 10K". */
-  alternative?: Intent;
+  alternative?: RaceIntent;
 }
 
-export type Intent =
-  RaceIntent | NumberIntent | { type: 'noAction'; text: string } | { type: 'refusal'; refusal: Refusal };
-
-interface ActionPhrase {
-  type: RaceActionType;
-  start: number;
-  end: number;
+interface RefusalIntent {
+  type: 'refusal';
+  refusal: Refusal;
 }
 
+export type Intent = RaceIntent | NumberIntent | RefusalIntent | { type: 'noAction'; text: string };
+
+/** Courtesies that look like a question, a negation or a condition. */
+const COURTESY = createPhrasePattern(
+  [
+    'pls|plz|kindly|(?:can|could|would|will) (?:you|u|ya)(?: mind)?|(?:dont|do not) forget to',
+    'if (?:possible|you (?:can|could|dont mind)|thats ok(?:ay)?)|when you (?:can|get a chance)',
+  ],
+  'g',
+);
+const POLITE_WISH = /\b(?:(i)d|would) (?:like|love)\b/g;
+
+/** Words whose misspellings are corrected in a message that has no action as typed. */
+const KEYWORDS = splitWords(
+  'drop remove delete cancel withdraw register registered entered signed track threshold pace longest weekly power',
+);
 const MISSING_SPACE = /^(add|drop|remove|register)(?=[a-z]{3})/;
 const REPLACED_VALUE = /\bnot \d[\d.,:]*(?: \w+)?$/;
-const CONJUNCTION_ENDING = /(?:,|\b(?:and|then|but|or|i|ive|im))(?: (?:also|please|just|now|already))? $/;
+const CONJUNCTION_ENDING = /(?:,|\b(?:and|then|but|or|so|please|i|ive|im))(?: (?:also|just|now|already))? $/;
 
-/** Returns the action phrases in text order, without those that overlap an earlier one. */
-function findActionPhrases(text: string): ActionPhrase[] {
-  const phrases = ACTION_PATTERNS.flatMap(({ type, pattern }) =>
-    [...text.matchAll(pattern)].map((match) => ({ type, start: match.index, end: match.index + match[0].length })),
-  ).sort((left, right) => left.start - right.start);
-  return phrases.filter((phrase, index) => phrases.slice(0, index).every((earlier) => earlier.end <= phrase.start));
+function normalizeCourtesies(text: string): string {
+  const request = text
+    .replace(COURTESY, 'please')
+    .replace(POLITE_WISH, (_, subject?: string) => (subject ? 'i want' : 'want'));
+  return /\bplease\b/.test(request) ? request.replace(/\b(?:can|could|may) (?:i|we)\b/, 'please') : request;
 }
 
 function correctKeyword(word: string): string {
@@ -63,55 +70,50 @@ function correctKeywords(text: string): string {
   return splitWords(text.replace(MISSING_SPACE, '$1 ')).map(correctKeyword).join(' ');
 }
 
-function isNegated(textBefore: string): boolean {
-  return NEGATION.test(textBefore.split(/,|\b(?:so|but)\b/).at(-1) ?? '');
-}
-
-function createRefusal(refusal: Refusal): Intent {
+function createRefusal(refusal: Refusal): RefusalIntent {
   return { type: 'refusal', refusal };
 }
 
-function parseRaceIntent(text: string, firstPhrase: ActionPhrase, laterPhrases: ActionPhrase[]): Intent {
-  const textBefore = text.slice(0, firstPhrase.start);
-  if (isNegated(textBefore)) return createRefusal('negation');
-
-  const isAboutSender =
-    IMPERATIVE.test(text.slice(firstPhrase.start, firstPhrase.end)) || SHARED_SUBJECT.test(textBefore);
-  // A later action word without a conjunction belongs to a race name, as in "add the Drop Zone 10K".
-  const secondPhrase = laterPhrases.find(({ start }) => CONJUNCTION_ENDING.test(text.slice(0, start)));
-  const textAfter = text.slice(firstPhrase.end, secondPhrase?.start);
-  if (!secondPhrase || isNegated(textAfter)) return { type: firstPhrase.type, textBefore, textAfter, isAboutSender };
-
-  const isSameRace = /^(?: (?:me|for|it|in|already|now|too|please|,))*$/.test(text.slice(secondPhrase.end));
-  const isContradictory = (firstPhrase.type === 'drop') !== (secondPhrase.type === 'drop');
-  if (!isSameRace || isContradictory) return createRefusal('severalActions');
-
-  // Registering also tracks, so it covers "add Berlin, I've signed up".
-  const type = secondPhrase.type === 'register' ? 'register' : firstPhrase.type;
-  return { type, textBefore, textAfter, isAboutSender };
+function hasOnlyFillerWords(text: string): boolean {
+  return splitWords(text).every(isFillerWord);
 }
 
-function parseNumberIntent(text: string, alternative: Intent | undefined): Intent {
-  const statement = text.replace(/^no\b/, '');
-  // "FTP is 250, not 260" corrects a value, but "FTP is not 260" gives none.
-  const correction = statement.replace(REPLACED_VALUE, '');
-  if (NEGATION.test(correction) || !/\d/.test(correction)) return createRefusal('negation');
-  return { type: 'setNumber', text: correction, alternative };
+function parseRaceIntent(text: string, phrase: ActionPhrase, laterPhrases: ActionPhrase[]): RaceIntent | RefusalIntent {
+  const refusal = findActionRefusal(text, phrase);
+  if (refusal) return createRefusal(refusal);
+
+  // A later action word without a conjunction belongs to a race name, as in "add the Drop Zone 10K".
+  const nextPhrase = laterPhrases.find(({ start }) => CONJUNCTION_ENDING.test(text.slice(0, start)));
+  const textBefore = text.slice(0, phrase.start);
+  const textAfter = text.slice(phrase.end, nextPhrase?.start);
+  const intent = { type: phrase.type, textBefore, textAfter, isAboutSender: isAboutSender(text, phrase) };
+  if (!nextPhrase || isNegated(textAfter)) return intent;
+
+  // "I can't run, drop Berlin": the first phrase is only the reason for the second.
+  if (hasOnlyFillerWords(textBefore + textAfter)) {
+    return parseRaceIntent(text, nextPhrase, laterPhrases.slice(laterPhrases.indexOf(nextPhrase) + 1));
+  }
+  const isContradictory = (phrase.type === 'drop') !== (nextPhrase.type === 'drop');
+  if (isContradictory || !hasOnlyFillerWords(text.slice(nextPhrase.end))) return createRefusal('severalActions');
+
+  // Registering also tracks, so it covers "add Berlin, I've signed up".
+  const isRegistered = nextPhrase.type === 'register' && !findActionRefusal(text, nextPhrase);
+  return isRegistered ? { ...intent, type: 'register' } : intent;
 }
 
 function parseStatement(text: string): Intent | undefined {
   const [firstPhrase, ...laterPhrases] = findActionPhrases(text);
   const raceIntent = firstPhrase && parseRaceIntent(text, firstPhrase, laterPhrases);
-  return findNumberKinds(text).length > 0 ? parseNumberIntent(text, raceIntent) : raceIntent;
+  if (raceIntent?.type === 'refusal' || findNumberKinds(text).length === 0) return raceIntent;
+
+  // "No, FTP is 250, not 260" corrects a value, but "FTP is not 260" gives none.
+  const statement = text.replace(/^no\b/, '').replace(REPLACED_VALUE, '');
+  const refusal = /\d/.test(statement) ? findNumberRefusal(statement) : 'negation';
+  return { type: 'setNumber', text: statement, refusal, alternative: raceIntent };
 }
 
 export function parseMessage(message: string): Intent {
-  const text = normalizeText(message).replace(REQUEST_PREFIX, 'please');
-  const isRequest = /\b(?:please|pls|plz)\b/.test(text);
-
-  if (QUESTION_OPENING.test(text) || (message.includes('?') && !isRequest)) return createRefusal('question');
-  if (UNCERTAINTY.test(text)) return createRefusal('uncertainty');
-  if (INTENTION.test(text)) return createRefusal('intention');
-  if (RETRACTION.test(text)) return createRefusal('negation');
-  return parseStatement(text) ?? parseStatement(correctKeywords(text)) ?? { type: 'noAction', text };
+  const text = normalizeCourtesies(normalizeText(message));
+  const intent = parseStatement(text) ?? parseStatement(correctKeywords(text));
+  return intent ?? (isQuestion(text) ? createRefusal('question') : { type: 'noAction', text });
 }

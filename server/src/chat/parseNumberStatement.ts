@@ -1,6 +1,8 @@
 import type { Sport } from '../races/raceSchemas.js';
 import type { FitnessNumberKind, UnitSystem } from './chatTypes.js';
-import { createPhrasePattern } from './normalizeText.js';
+import { CLAUSE_BOUNDARY } from './findRefusal.js';
+import { createPhrasePattern, splitWords } from './normalizeText.js';
+import { isStatementWord } from './numberVocabulary.js';
 import { getKmPerUnit } from './units.js';
 
 export interface StatedNumber {
@@ -34,17 +36,20 @@ const WEEKLY = createPhrasePattern([
 ]);
 // Separates "ran 40k last week" from "entered the Leeds 10K last week".
 const TRAINING_VOLUME = createPhrasePattern([
-  'weekly|mileage|mpw|ran|rode|did|cycled|covered|logged|averag\\w+|(?:a|per|each|every) week|^last weeks?|^\\d+',
+  'weekly|mileage|mpw|got \\d+|ran|rode|did|cycled|covered|logged|averag\\w+|(?:a|per|each|every) week|^last weeks?|^\\d+',
 ]);
 
 const MILES = createPhrasePattern(['miles?|mi|milers?|mpw']);
 const KILOMETRES = createPhrasePattern(['k|kms?|kays?|kilomet(?:er|re)s?']);
-const OTHER_PACE = createPhrasePattern(['marathon|half|easy|race|goal|target|average|recovery|parkrun|\\d+ km? pace']);
-const OTHER_UNIT = createPhrasePattern([
-  'kg|kilo|percent|bpm|hr|heart|mph|kph|h|hrs|hours?|minutes?|mins?|times|days?',
+const THRESHOLD = /\bthreshold\b/;
+/** Marks the report of one session, whose pace is not the threshold pace. */
+const SESSION = createPhrasePattern(['ran|run|did|held|was|today|yesterday|morning']);
+const SINGLE_SESSION = /\b(?:a|the) \d[\d.]* \w+ last week\b/;
+const PRESENT_TIME = createPhrasePattern(['so far|these days|at the moment|right now|this (?:year|season|month)'], 'g');
+const NOT_A_CURRENT_VALUE = createPhrasePattern([
+  '(?:up|down) \\d+|goal|target|want(?! to (?:set|update|change))|need(?! to (?:set|update|change))|next|tomorrow|ago|years?',
 ]);
-const SPEED_OR_HEART_RATE = createPhrasePattern(['bpm|hr|heart|mph|kph|h']);
-const NOT_A_CURRENT_VALUE = createPhrasePattern(['by|more|less|minus|(?:up|down) \\d+|goal|target|next|used to']);
+const STATEMENT_BOUNDARY = new RegExp(`${CLAUSE_BOUNDARY.source}|\\b(?:and|i|my|after)\\b`);
 const RIDE = createPhrasePattern(['rides?|rode|riding|bike|biked|cycle|cycled|cycling']);
 const RUN = createPhrasePattern(['runs?|ran|running']);
 const NUMBER = /\d+(?:[.,:]\d+)*/g;
@@ -56,7 +61,7 @@ export function findNumberKinds(text: string): (FitnessNumberKind | 'power')[] {
   const kinds: (FitnessNumberKind | 'power')[] = [];
   const hasPowerWord = POWER_WORD.test(text);
   const durationKinds = POWER_DURATIONS.filter(([, pattern]) => pattern.test(text)).map(([kind]) => kind);
-  if (FTP.test(text) || (hasPowerWord && /\bthreshold\b/.test(text))) kinds.push('power60m');
+  if (FTP.test(text) || (hasPowerWord && THRESHOLD.test(text))) kinds.push('power60m');
   else if (hasPowerWord && durationKinds.length === 0) kinds.push('power');
   if (hasPowerWord) kinds.push(...durationKinds);
   if (hasPowerWord ? /\bpace\b/.test(text) : PACE.test(text)) kinds.push('thresholdPace');
@@ -71,11 +76,22 @@ function removePreviousValue(text: string): string {
   return text.replace(/\bfrom \d[\d.,:]*/, '');
 }
 
+/** Any unknown word beside the number or its name can change the meaning, as in "easy pace" or "longest swim". */
+function hasUnknownWord(text: string, kind: FitnessNumberKind): boolean {
+  return text
+    .split(STATEMENT_BOUNDARY)
+    .filter((clause) => [/\d/, FTP, PACE, POWER_WORD, LONGEST, WEEKLY].some((pattern) => pattern.test(clause)))
+    .flatMap(splitWords)
+    .some((word) => !isStatementWord(word, kind));
+}
+
 function parsePaceSec(text: string): number | undefined {
   const numbers = (text.match(NUMBER) ?? []).join(':');
   // Keypads and dictation also write 4:50 as "4.50" or "450". "4.5" could be 4:30 or 4:50.
   const match = /^(\d{1,2})(?:[:.,]?([0-5]\d))?$/.exec(numbers);
-  return match ? Number(match[1]) * 60 + Number(match[2] ?? 0) : undefined;
+  // A whole number is a pace only as "5 minutes" or "5 per km". In "did 5 miles at threshold" it is a session's length.
+  if (!match || (!match[2] && (SESSION.test(text) || /\d (?:k|km|mi|miles?)\b/.test(text)))) return undefined;
+  return Number(match[1]) * 60 + Number(match[2] ?? 0);
 }
 
 function parseAmount(text: string): number | undefined {
@@ -103,21 +119,24 @@ export function parseNumberStatement(
   if (!kind || otherKinds.length > 0) return 'severalNumbers';
   if (kind === 'power') return 'otherPower';
   if (kind === 'weeklyKm' && /\bthis week\b/.test(statement)) return 'unfinishedWeek';
-  if (kind === 'thresholdPace' && OTHER_PACE.test(statement)) return 'otherPace';
+  if (kind === 'weeklyKm' && SINGLE_SESSION.test(statement)) return 'unclearValue';
 
   const durationPattern = POWER_DURATIONS.find(([durationKind]) => durationKind === kind)?.[1];
-  const text = removePreviousValue(durationPattern ? statement.replace(durationPattern, '') : statement);
+  const currentStatement = removePreviousValue(statement).replace(PRESENT_TIME, '');
+  const text = durationPattern ? currentStatement.replace(durationPattern, '') : currentStatement;
   if (NOT_A_CURRENT_VALUE.test(text)) return 'unclearValue';
+  if (hasUnknownWord(text, kind)) return kind === 'thresholdPace' ? 'otherPace' : 'unclearValue';
 
   const unitSystem = findUnitSystem(text, defaults.unitSystem);
   const kmPerUnit = getKmPerUnit(unitSystem);
   if (kind === 'thresholdPace') {
-    const paceSec = SPEED_OR_HEART_RATE.test(text) ? undefined : parsePaceSec(text);
+    if (SESSION.test(text) && !THRESHOLD.test(text)) return 'otherPace';
+    const paceSec = parsePaceSec(text);
     return paceSec === undefined ? 'unclearValue' : { kind, value: paceSec / kmPerUnit, sport: 'run', unitSystem };
   }
 
   const amount = parseAmount(text);
-  if (amount === undefined || OTHER_UNIT.test(text)) return 'unclearValue';
+  if (amount === undefined) return 'unclearValue';
   if (durationPattern) return { kind, value: amount, sport: 'ride', unitSystem };
   return { kind, value: amount * kmPerUnit, sport: findSport(text, defaults.sport), unitSystem };
 }

@@ -1,15 +1,28 @@
 import { YEAR, extractEdition, type Edition } from './extractEdition.js';
+import { CLAUSE_BOUNDARY, getLastClause } from './findRefusal.js';
 import { isTypoOf } from './isTypoOf.js';
 import { normalizeText, splitWords } from './normalizeText.js';
 import type { RaceIntent } from './parseMessage.js';
-import { CANONICAL_SPELLINGS, FILLER_WORDS, OPTIONAL_WORDS, REMARK_OPENINGS } from './raceVocabulary.js';
+import { CANONICAL_SPELLINGS, COMMON_WORDS, OPTIONAL_WORDS, REMARK_OPENINGS, isFillerWord } from './raceVocabulary.js';
 import { KM_PER_MILE } from './units.js';
 
 export interface RaceQuery extends Edition {
   words: string[];
+  /** A remark opening that is read as part of the name, which the race's name must then contain. */
+  requiredWord?: string;
+}
+
+interface RaceQueries {
+  /** The readings of the race's name, most complete first. */
+  queries: RaceQuery[];
+  /** The words after the next comma, which can name a second race. */
+  nextListItem?: RaceQuery;
 }
 
 const ACTION_MARKER = '*';
+/** A race or a date after one of these words is not the action's, as in "add Berlin, not the half". */
+const REASON_OPENING = /\b(?:because|cos|coz|cuz|since|due|but|so|instead|not|before|after|until|while|like)\b/;
+const INDEFINITE_OBJECT = /^ (?:(?:me|for|in|to|of) ){0,2}(?:an?|another) /;
 const DISTANCE_WORDS = ['marathon', 'half'];
 const NAMED_DISTANCES_KM = new Map(Object.entries({ marathon: 42.195, half: 21.0975, 5000: 5, 10000: 10 }));
 
@@ -23,12 +36,8 @@ function correctDistanceWords(text: string): string {
     .join(' ');
 }
 
-export function isFillerWord(word: string): boolean {
-  return FILLER_WORDS.has(word) || REMARK_OPENINGS.has(word);
-}
-
 function removeFillerWords(words: string[]): string[] {
-  return words.filter((word) => !isFillerWord(word) && word !== ACTION_MARKER);
+  return words.filter((word) => !isFillerWord(word));
 }
 
 /** Returns the words of a race name or city that a message is compared with. */
@@ -48,29 +57,69 @@ export function getDistinctiveWords({ words }: RaceQuery): string[] {
   return words.filter((word) => !/^\d/.test(word) && !DISTANCE_WORDS.includes(word) && !OPTIONAL_WORDS.has(word));
 }
 
-/** Returns the words of the part that holds the action phrase or, if it names nothing, of the nearest one that does. */
-function findObjectWords(words: string[]): string[] {
+/** Splits text at its remark openings and returns the parts' words without fillers. A part can be empty. */
+function splitParts(text: string): string[][] {
   const parts: string[][] = [[]];
-  for (const word of words) {
+  for (const word of splitWords(text)) {
     if (REMARK_OPENINGS.has(word)) parts.push([]);
     else parts.at(-1)?.push(word);
   }
-  const actionIndex = parts.findIndex((part) => part.includes(ACTION_MARKER));
-  const partsByProximity = [...parts.slice(actionIndex), ...parts.slice(0, actionIndex).reverse()];
-  return partsByProximity.map(removeFillerWords).find((part) => part.length > 0) ?? [];
+  return parts.map(removeFillerWords);
 }
 
-/** Returns the readings of the race that a message names, most complete first. */
-export function buildRaceQueries({ textBefore, textAfter, isAboutSender }: RaceIntent, today: string): RaceQuery[] {
+function findNonEmptyParts(text: string): string[][] {
+  return splitParts(text).filter((words) => words.length > 0);
+}
+
+/** Returns the word lists that can be the race's name when the rest of the message is remarks. */
+function findNameReadings(textBefore: string, actionClause: string, isAboutSender: boolean): string[][] {
+  // Unknown words before the action are its subject: a race in "Berlin is off", a person in "Sam entered Berlin".
+  const subjectWords = isAboutSender ? [] : removeFillerWords(splitWords(getLastClause(textBefore)));
+  if (subjectWords.length > 0) return [[...subjectWords, ...(splitParts(actionClause)[0] ?? [])]];
+
+  const [objectWords] = findNonEmptyParts(actionClause);
+  if (objectWords) return [objectWords];
+
+  // "It" is the subject or the object of the previous clause, as in "Berlin is too far, drop it".
+  const previousParts = textBefore
+    .split(CLAUSE_BOUNDARY)
+    .map(findNonEmptyParts)
+    .findLast((parts) => parts.length > 0);
+  return [previousParts?.[0] ?? [], previousParts?.at(-1) ?? []];
+}
+
+function canNameRace(words: string[], text: string): boolean {
+  const requiredWords = words.filter((word) => !OPTIONAL_WORDS.has(word));
+  if (requiredWords.length <= 1 && requiredWords.every((word) => COMMON_WORDS.has(word))) return false;
+  if (!INDEFINITE_OBJECT.test(text)) return true;
+
+  // "A half in Bath" names a race, but "a half" and "a bath" do not.
+  const distinctiveWordCount = getDistinctiveWords({ words }).length;
+  return distinctiveWordCount > 0 && distinctiveWordCount < words.length;
+}
+
+function parseRaceQueries({ textBefore, textAfter, isAboutSender }: RaceIntent, today: string): RaceQueries {
   const text = applyCanonicalSpellings(correctDistanceWords(`${textBefore} ${ACTION_MARKER} ${textAfter}`));
   const { edition, remainingText } = extractEdition(text, today);
-  const words = splitWords(remainingText);
+  const [before = '', after = ''] = remainingText.split(ACTION_MARKER);
+  const [actionClause = '', nextClause = ''] = after.split(' , ');
 
-  const readings = [removeFillerWords(words), findObjectWords(words)];
-  // Unknown words before the action could be its subject, as in "my friend signed up for Berlin".
-  if (isAboutSender) readings.push(findObjectWords(words.slice(words.indexOf(ACTION_MARKER))));
-  return [...new Set(readings.map((reading) => reading.join(' ')))].map((reading) => ({
-    words: splitWords(reading),
-    ...edition,
-  }));
+  const allWords = removeFillerWords(splitWords(`${before} ${after}`));
+  const readings = [allWords, ...findNameReadings(before, actionClause, isAboutSender)];
+  const uniqueReadings = [...new Set(readings.map((words) => words.join(' ')))].map(splitWords);
+  const nextItemWords = splitParts(nextClause.split(' and ')[0] ?? '')[0] ?? [];
+  return {
+    queries: uniqueReadings.filter((words) => canNameRace(words, after)).map((words) => ({ words, ...edition })),
+    nextListItem: canNameRace(nextItemWords, ` ${nextClause}`) ? { words: nextItemWords } : undefined,
+  };
+}
+
+export function buildRaceQueries(intent: RaceIntent, today: string): RaceQueries {
+  const reason = REASON_OPENING.exec(intent.textAfter);
+  const result = parseRaceQueries({ ...intent, textAfter: intent.textAfter.slice(0, reason?.index) }, today);
+  if (!reason) return result;
+
+  // The word can also belong to the name, as in "add Run Before Dawn".
+  const [wholeQuery] = parseRaceQueries(intent, today).queries;
+  return wholeQuery ? { ...result, queries: [{ ...wholeQuery, requiredWord: reason[0] }, ...result.queries] } : result;
 }

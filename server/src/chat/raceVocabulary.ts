@@ -1,8 +1,4 @@
-import { createPhrasePattern } from './normalizeText.js';
-
-function createWordSet(...lines: string[]): Set<string> {
-  return new Set(lines.join(' ').split(' '));
-}
+import { createPhrasePattern, createWordSet } from './normalizeText.js';
 
 /** Applied in order to messages and race names alike, so that equivalent spellings compare equal. */
 export const CANONICAL_SPELLINGS: [RegExp, string][] = (
@@ -32,25 +28,38 @@ export const CANONICAL_SPELLINGS: [RegExp, string][] = (
   ] satisfies [string[], string][]
 ).map(([phrases, spelling]) => [createPhrasePattern(phrases, 'g'), spelling]);
 
-/** Words that start a remark, as in "drop Berlin because I'm injured". */
+/** Conjunctions, pronouns, auxiliaries and prepositions that end a race name, as in "drop Berlin I'm injured". */
 export const REMARK_OPENINGS = createWordSet(
-  ', because cos coz cause cuz since due so but as with after before while until through via though tho instead not for i im ive id ill my it its',
+  ', ? because cos coz cause cuz since due so but though tho instead not',
+  'i im ive id ill me my we weve it its this that thats',
+  'is was looks sounds should will cant wont gonna hoping aiming doing',
+  'as with after before while until through via for about into',
 );
 
 export const NAME_CONNECTORS = createWordSet('the of to and de du des di del dles la le von van');
 
 /** Words that never identify a race, in messages or in race names. */
-export const FILLER_WORDS = createWordSet(
+const FILLER_WORDS = createWordSet(
   ...NAME_CONNECTORS,
-  'a an in on at from into onto off out up about there here',
-  'me myself we weve us our you that this these is am are was be been have has had got do will shall',
-  'please pls plz thanks thank thx ta cheers hi hey hello ok okay yes yeah yep no right well um uh er erm oh sorry',
-  'just now today tonight yesterday morning finally already officially actually also too again anymore any more all',
-  'longer then sadly unfortunately afraid definitely really like want wanna need needs going gonna lets go ahead',
+  'a an another in on at from onto off out up there here',
+  'myself us our you these am are be been have has had got do shall',
+  'please thanks thank thx ta cheers hi hey hello ok okay yes yeah yep no right well um uh er erm oh sorry',
+  'just now today tonight yesterday morning already also too again anymore any more all',
+  'longer then sadly afraid really like want wanna need needs going lets go ahead time',
   'list calendar plan plans season schedule diary races events event upcoming tracked tracking radar watchlist',
   'mark set status down entry place spot registration ballot confirmed edition next last week night decided having',
-  'fee fees lottery miss yay woohoo lol mate guess think reckon looks',
+  'fee fees lottery miss yay woohoo lol mate guess think reckon must change participation done complete sorted secured',
 );
+const ADVERB = /^[a-z]{2,}(?:fully|ally|ately|itely|ively|ently)$/;
 
 /** Words that count when the race name has them and are ignored otherwise. */
 export const OPTIONAL_WORDS = createWordSet('race run ride sportive bike cycle cycling running city ultra 1');
+
+/** Words of race names that are too common to name a race without another word ("I'm not doing great"). */
+export const COMMON_WORDS = createWordSet(
+  'great big grand new nice cool fun way road trail track hill park tour challenge classic north south spring winter',
+);
+
+export function isFillerWord(word: string): boolean {
+  return FILLER_WORDS.has(word) || REMARK_OPENINGS.has(word) || ADVERB.test(word);
+}

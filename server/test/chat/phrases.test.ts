@@ -3,6 +3,7 @@ import { beforeAll, describe, expect, it } from 'vitest';
 import { generateEditions } from '../../src/catalog/generateEditions.js';
 import { insertRaces } from '../support/races.js';
 import { setUpTestServer } from '../support/testServer.js';
+import { CONTEXT_PHRASES, CONTEXT_PHRASES_WITHOUT_ACTION } from './contextPhrases.js';
 import { CONVERSATIONAL_PHRASES } from './conversationalPhrases.js';
 import { NUMBER_PHRASES, NUMBER_PHRASES_WITHOUT_ACTION } from './numberPhrases.js';
 import {
@@ -34,14 +35,21 @@ async function getOutcome(text) {
 }
 
 describe('chat phrases', () => {
-  it.each([...ADD_PHRASES, ...DROP_PHRASES, ...REGISTER_PHRASES, ...NUMBER_PHRASES, ...CONVERSATIONAL_PHRASES])(
-    '%s: %s',
-    async (text, expected) => {
-      expect(await getOutcome(text)).toBe(expected);
+  it.each([
+    ...ADD_PHRASES,
+    ...DROP_PHRASES,
+    ...REGISTER_PHRASES,
+    ...NUMBER_PHRASES,
+    ...CONVERSATIONAL_PHRASES,
+    ...CONTEXT_PHRASES,
+  ])('%s: %s', async (text, expected) => {
+    expect(await getOutcome(text)).toBe(expected);
+  });
+
+  it.each([...PHRASES_WITHOUT_ACTION, ...NUMBER_PHRASES_WITHOUT_ACTION, ...CONTEXT_PHRASES_WITHOUT_ACTION])(
+    '%s: nothing',
+    async (text) => {
+      expect(await getOutcome(text)).toBe('nothing');
     },
   );
-
-  it.each([...PHRASES_WITHOUT_ACTION, ...NUMBER_PHRASES_WITHOUT_ACTION])('%s: nothing', async (text) => {
-    expect(await getOutcome(text)).toBe('nothing');
-  });
 });
