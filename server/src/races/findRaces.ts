@@ -5,13 +5,9 @@ import { runTransaction, type Database, type Queryable } from '../database/Datab
 import { raceColumns, toRace, type RaceRow } from './raceRows.js';
 import type { Race } from './raceSchemas.js';
 import { races } from './tables.js';
+import { buildExactCondition, buildFuzzyCondition, splitIntoTokens } from './textConditions.js';
 
 const MIN_WORD_SIMILARITY = 0.4;
-const APOSTROPHE_PATTERN = /['’‘ʼ`´]/g;
-// "%" and "_" count as word characters so that a search for them finds only names that contain them.
-const TOKEN_PATTERN = /[\p{L}\p{M}\p{N}%_]+/gu;
-// Shorter tokens and tokens with digits are too similar to unrelated ones ("10k", "100k").
-const FUZZY_TOKEN_PATTERN = /^[\p{L}\p{M}]{4,}$/u;
 
 interface RaceSelection {
   where: SQL | undefined;
@@ -33,16 +29,6 @@ export async function findRaces(database: Queryable, { where, orderBy, limit }: 
   return rows.map(toRace);
 }
 
-function buildSubstringCondition(token: string): SQL {
-  const pattern = `%${token.replace(/[%_]/g, '\\$&')}%`;
-  return sql`${races.searchText} LIKE normalize_search_text(${pattern})`;
-}
-
-function buildFuzzyCondition(token: string): SQL {
-  if (!FUZZY_TOKEN_PATTERN.test(token)) return buildSubstringCondition(token);
-  return sql`(${buildSubstringCondition(token)} OR normalize_search_text(${token}) <% ${races.searchText})`;
-}
-
 /** `orderBy` terms that put the closest match of `text` first. */
 export function buildRelevanceOrder(text: string): SQL[] {
   return [
@@ -52,14 +38,14 @@ export function buildRelevanceOrder(text: string): SQL[] {
 }
 
 /**
- * Finds the races whose name or city contains every token of `text`, ignoring case, accents and apostrophes. If there
- * is none, tokens may contain typos. Similarity of the whole phrase would match "tokyo marathon" to every marathon.
+ * Finds the races that match every token of `text`, ignoring case, accents and apostrophes. If there is none, tokens
+ * may contain typos. Similarity of the whole phrase would match "tokyo marathon" to every marathon.
  */
 export async function findRacesByText(database: Database, text: string, selection: RaceSelection): Promise<Race[]> {
-  const tokens = text.replace(APOSTROPHE_PATTERN, '').match(TOKEN_PATTERN);
-  if (!tokens) return [];
+  const tokens = splitIntoTokens(text);
+  if (tokens.length === 0) return [];
 
-  const exactCondition = and(selection.where, ...tokens.map(buildSubstringCondition));
+  const exactCondition = and(selection.where, ...tokens.map(buildExactCondition));
   const exactMatches = await findRaces(database, { ...selection, where: exactCondition });
   if (exactMatches.length > 0) return exactMatches;
 

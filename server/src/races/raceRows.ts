@@ -25,6 +25,7 @@ export const raceColumns = {
 };
 
 export type RaceRow = Pick<typeof races.$inferSelect, keyof typeof raceColumns>;
+export type NewRaceRow = typeof races.$inferInsert;
 
 export function toRace(row: RaceRow): Race {
   return {
@@ -48,6 +49,6 @@ export function toRace(row: RaceRow): Race {
   };
 }
 
-export function toRaceRow({ surface, ...fields }: RaceDetail): typeof races.$inferInsert {
+export function toRaceRow({ surface, ...fields }: RaceDetail): NewRaceRow {
   return { ...fields, ...surface };
 }

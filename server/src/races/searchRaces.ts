@@ -1,18 +1,15 @@
-import { subHours } from 'date-fns/subHours';
-
 import type { Database } from '../database/Database.js';
+import { getEarliestToday } from '../dates/calendarDate.js';
 import type { SearchQuery, SearchResponse } from './contract.js';
 import { findRaces, findRacesByText } from './findRaces.js';
 import { buildFilterCondition } from './raceConditions.js';
 import { races } from './tables.js';
 
 const MAX_RESULT_COUNT = 5000;
-const MAX_HOURS_BEHIND_UTC = 12;
 
 export async function searchRaces(database: Database, query: SearchQuery, now: Date): Promise<SearchResponse> {
-  const earliestToday = subHours(now, MAX_HOURS_BEHIND_UTC).toISOString().slice(0, 10);
   const selection = {
-    where: buildFilterCondition({ ...query, dateFrom: query.dateFrom ?? earliestToday }),
+    where: buildFilterCondition({ ...query, dateFrom: query.dateFrom ?? getEarliestToday(now) }),
     orderBy: [races.date, races.id],
     limit: MAX_RESULT_COUNT + 1,
   };

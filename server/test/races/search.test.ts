@@ -167,6 +167,12 @@ describe('text search', () => {
     expect(await searchField('name', { query: 'manchster', sport: 'ride' })).toEqual([]);
   });
 
+  it('offers no similar name when a filter excludes the race that the text names', async () => {
+    await insertRaces(server.database, [{ name: 'Chester Sportive', sport: 'ride' }]);
+
+    expect(await searchField('name', { query: 'manchester', sport: 'ride' })).toEqual([]);
+  });
+
   it('rejects a query above 100 characters', async () => {
     expect((await request.get('/races/search').query({ query: 'a'.repeat(101) })).status).toBe(400);
   });
