@@ -2,10 +2,11 @@ import { eq } from 'drizzle-orm';
 
 import type { Database } from '../database/Database.js';
 import { addCalendarMonths, toCalendarDate } from '../dates/calendarDate.js';
+import type { NewRaceRow } from '../races/raceRows.js';
 import { races } from '../races/tables.js';
 import { changeCatalog } from './changeCatalog.js';
 import { LAST_WEEK_OF_MONTH, WEEKDAYS, readRaceSeries, type RaceSeries } from './raceSeries.js';
-import { saveRaces, type RaceRow } from './saveRaces.js';
+import { saveRaces } from './saveRaces.js';
 
 const COVERED_MONTH_COUNT = 18;
 const DAYS_PER_WEEK = 7;
@@ -20,7 +21,7 @@ function getEditionDate({ month, weekday, weekOfMonth }: RaceSeries, year: numbe
   return toCalendarDate(new Date(weekStart.setUTCDate(weekStart.getUTCDate() + dayOffset)));
 }
 
-function buildEdition(series: RaceSeries, year: number): RaceRow {
+function buildEdition(series: RaceSeries, year: number): NewRaceRow {
   const { month, weekday, weekOfMonth, website, ...course } = series;
   return {
     ...course,

@@ -2,6 +2,7 @@ import { sql } from 'drizzle-orm';
 
 import { releaseAllHeldMatches } from '../alerts/releaseHeldMatches.js';
 import type { Database, Queryable } from '../database/Database.js';
+import type { NewRaceRow } from '../races/raceRows.js';
 import { races } from '../races/tables.js';
 import type { CatalogRace } from './catalogRace.js';
 import { changeCatalog } from './changeCatalog.js';
@@ -36,12 +37,21 @@ async function* splitIntoBatches(catalogRaces: CatalogRaces): AsyncGenerator<Cat
   if (batch.length > 0) yield batch;
 }
 
-async function saveBatch(transaction: Queryable, batch: CatalogRace[], summary: ImportSummary): Promise<void> {
+/** The stored fields that an import file can leave out. */
+async function readDescriptions(transaction: Queryable, raceIds: string[]): Promise<Partial<NewRaceRow>[]> {
   const { id, seriesId, city, countryCode, websiteUrl, coursePath } = races;
-  const storedDescriptions = await transaction
-    .select({ id, seriesId, city, countryCode, websiteUrl, coursePath })
-    .from(races)
-    .where(sql`${id} = ANY(${sql.param(batch.map((race) => race.id))})`);
+  // LIMIT forces one index lookup per id. With `id = ANY(…)`, PostgreSQL scans the growing table for each batch.
+  const { rows } = await transaction.execute<Partial<NewRaceRow>>(sql`
+    SELECT description.* FROM unnest(${sql.param(raceIds)}::text[]) AS race_id, LATERAL (
+      SELECT ${id}, ${seriesId} AS "seriesId", ${city}, ${countryCode} AS "countryCode", ${websiteUrl} AS "websiteUrl",
+        ${coursePath} AS "coursePath"
+      FROM ${races} WHERE ${id} = race_id LIMIT 1) AS description`);
+  return rows;
+}
+
+async function saveBatch(transaction: Queryable, batch: CatalogRace[], summary: ImportSummary): Promise<void> {
+  const raceIds = batch.map((race) => race.id);
+  const storedDescriptions = await readDescriptions(transaction, raceIds);
   const descriptionsById = new Map(storedDescriptions.map((description) => [description.id, description]));
 
   const rows = batch.map(({ surface, ...fields }) => ({

@@ -9,14 +9,16 @@ function isObject(value: unknown): value is Record<string, unknown> {
   return typeof value === 'object' && value !== null && !Array.isArray(value);
 }
 
-/** Streams the elements of a top-level array. `JSON.parse` would need several times the file's size in memory. */
+/** Streams the races. `JSON.parse` would need several times the file's size in memory. */
 async function* readValues(filePath: string): AsyncGenerator<unknown> {
   const elements: unknown[] = [];
   const properties: Record<string, unknown> = {};
-  const parser = new JSONParser({ paths: ['$.*'], keepStack: false });
-  parser.onValue = ({ key, value }) => {
+  const parser = new JSONParser({ paths: ['$.*', '$.races.*'], keepStack: false });
+  parser.onValue = ({ key, value, parent }) => {
     if (typeof key === 'string') properties[key] = value;
     else elements.push(value);
+    // The parser keeps the `races` array, because that matches a path too.
+    if (Array.isArray(parent)) parent.length = 0;
   };
 
   for await (const text of createReadStream(filePath, 'utf8')) {
@@ -29,8 +31,7 @@ async function* readValues(filePath: string): AsyncGenerator<unknown> {
   }
   if (!parser.isEnded) throw new TokenParserError('Unexpected end of file');
 
-  if (Array.isArray(properties.races)) yield* properties.races;
-  else if (Object.keys(properties).length > 0) yield properties;
+  if (!Array.isArray(properties.races) && Object.keys(properties).length > 0) yield properties;
 }
 
 /** Converters from spreadsheets write every value as a string, so strings are read like CSV cells. */

@@ -2,9 +2,8 @@ import { getTableColumns, sql, type SQL } from 'drizzle-orm';
 import { toSnakeCase } from 'drizzle-orm/casing';
 
 import type { Queryable } from '../database/Database.js';
+import type { NewRaceRow } from '../races/raceRows.js';
 import { races } from '../races/tables.js';
-
-export type RaceRow = typeof races.$inferInsert;
 
 const WRITABLE_COLUMNS = Object.entries(getTableColumns(races)).filter(([, column]) => !column.generated);
 const RECORD_DEFINITION = sql.raw(WRITABLE_COLUMNS.map(([key, column]) => `"${key}" ${column.getSQLType()}`).join());
@@ -15,7 +14,11 @@ const NEW_VALUES = Object.fromEntries(WRITABLE_COLUMNS.map(([key]) => [key, sql.
  * Inserts `rows`, replaces the stored races that differ and satisfy `isReplaceable`, and returns the count of both.
  * The rows travel as one JSON parameter, which is several times faster than a parameter for each value.
  */
-export async function saveRaces(database: Queryable, rows: RaceRow[], isReplaceable: SQL = sql`true`): Promise<number> {
+export async function saveRaces(
+  database: Queryable,
+  rows: NewRaceRow[],
+  isReplaceable: SQL = sql`true`,
+): Promise<number> {
   const { rowCount } = await database
     .insert(races)
     .select(sql`SELECT * FROM json_to_recordset(${JSON.stringify(rows)}) AS new_race(${RECORD_DEFINITION})`)

@@ -172,6 +172,12 @@ describe('JSON catalog', () => {
     expect(problems).toEqual([expect.stringMatching(/^Invalid JSON in row 2: Unexpected "N"/)]);
   });
 
+  it('reads the elements of a races property before the end of the file', async () => {
+    const problems = await readProblems(`{"races": [${JSON.stringify(SPRING_HALF)}, {"lat": NaN}]}`, 'races.json');
+
+    expect(problems).toEqual([expect.stringMatching(/^Invalid JSON in row 2: Unexpected "N"/)]);
+  });
+
   it('refuses text after the array', async () => {
     const json = JSON.stringify([SPRING_HALF]);
 
