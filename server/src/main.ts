@@ -5,6 +5,7 @@ import { PRODUCTION_SIGN_IN_LIMITS } from './auth/signInLimits.js';
 import { rejectingReceiptVerifier } from './billing/ReceiptVerifier.js';
 import { generateEditions } from './catalog/generateEditions.js';
 import { createApp } from './createApp.js';
+import { openDatabase, REQUEST_QUERY_TIMEOUT_MS } from './database/Database.js';
 import { prepareDatabase } from './database/prepareDatabase.js';
 import type { Dependencies } from './Dependencies.js';
 import { createLogger } from './runtime/createLogger.js';
@@ -22,8 +23,11 @@ await runMain(async () => {
     process.exit(1);
   });
 
+  const jobDatabase = await prepareDatabase(environment.DATABASE_URL, logger);
+  await generateEditions(jobDatabase, new Date());
+
   const dependencies: Dependencies = {
-    database: await prepareDatabase(environment.DATABASE_URL, logger),
+    database: openDatabase(environment.DATABASE_URL, logger, REQUEST_QUERY_TIMEOUT_MS),
     logger,
     getNow: () => new Date(),
     mailer: createSmtpMailer({ url: environment.SMTP_URL, from: environment.MAIL_FROM }),
@@ -34,6 +38,5 @@ await runMain(async () => {
     receiptVerifier: rejectingReceiptVerifier,
     pushSender: unboundPushSender,
   };
-  await generateEditions(dependencies.database, dependencies.getNow());
-  await startServer(createApp(dependencies), environment.PORT, dependencies);
+  await startServer(createApp(dependencies), environment.PORT, dependencies, jobDatabase);
 });

@@ -3,6 +3,7 @@ import pg from 'pg';
 import supertest from 'supertest';
 import { afterAll, describe, expect, it } from 'vitest';
 
+import { accounts } from '../src/account/tables.js';
 import { closeDatabase } from '../src/database/Database.js';
 import { prepareDatabase } from '../src/database/prepareDatabase.js';
 import { syncEndpoints } from '../src/sync/contract.js';
@@ -31,6 +32,10 @@ describe('a database of the first release, after migration', () => {
 
     expect(records).toHaveLength(55);
     expect(syncEndpoints.syncRecords.body.safeParse({ records }).error).toBeUndefined();
+  });
+
+  it('counts the synced records towards the quota', async () => {
+    expect(await database.select({ count: accounts.syncRecordCount }).from(accounts)).toEqual([{ count: 55 }]);
   });
 
   it('keeps the tier', async () => {

@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { addDays, addMonths } from 'date-fns';
 import { and, gt, inArray } from 'drizzle-orm';
 
+import type { LockedAccount } from '../../src/account/lockAccount.js';
 import { accounts } from '../../src/account/tables.js';
 import { savePurchase } from '../../src/billing/entitlements.js';
 import { runTransaction, type Database, type Queryable } from '../../src/database/Database.js';
@@ -60,11 +61,17 @@ function buildDisputeRow(
   };
 }
 
-async function seedAccount(transaction: Queryable, accountId: string, athlete: SeedAthlete, now: Date): Promise<void> {
+async function seedAccount(
+  transaction: Queryable,
+  account: LockedAccount,
+  athlete: SeedAthlete,
+  now: Date,
+): Promise<void> {
+  const accountId = account.id;
   const context = { accountId, now, getNextEdition: await loadNextEditions(transaction, athlete, now) };
   const pastRaceRows = athlete.pastRaces.map((pastRace) => toRaceRow(buildPastRace(pastRace, now)));
   await transaction.insert(races).values(pastRaceRows).onConflictDoNothing();
-  await storeRecords(transaction, accountId, buildSeedRecords(athlete, context), now);
+  await storeRecords(transaction, account, buildSeedRecords(athlete, context), now);
 
   if (athlete.disputes) {
     await transaction.insert(disputes).values(athlete.disputes.map((dispute) => buildDisputeRow(dispute, context)));
@@ -85,6 +92,6 @@ export async function seedTestLogin(database: Database, email: string, now: Date
 
   await runTransaction(database, async (transaction) => {
     const [account] = await transaction.insert(accounts).values({ email }).onConflictDoNothing().returning();
-    if (account) await seedAccount(transaction, account.id, athlete, now);
+    if (account) await seedAccount(transaction, account, athlete, now);
   });
 }

@@ -8,7 +8,8 @@ export async function upsertAccount(database: Queryable, email: string): Promise
   const [account] = await database
     .insert(accounts)
     .values({ email })
-    .onConflictDoUpdate({ target: accounts.email, set: { email } })
+    // The update only makes the row returnable. Setting a key column would wait for a running catalog import.
+    .onConflictDoUpdate({ target: accounts.email, set: { createdAt: accounts.createdAt } })
     .returning({ id: accounts.id });
   if (!account) throw new Error('Upsert into accounts returned no row');
   return account.id;

@@ -1,4 +1,4 @@
-import { bigint, pgTable, text, timestamp, uuid } from 'drizzle-orm/pg-core';
+import { bigint, integer, pgTable, text, timestamp, uuid } from 'drizzle-orm/pg-core';
 
 /** Every table with an athlete's data references this one with `ON DELETE CASCADE`. */
 export const accounts = pgTable('accounts', {
@@ -8,6 +8,8 @@ export const accounts = pgTable('accounts', {
   timeZone: text().notNull().default('UTC'),
   /** The last version assigned to a sync record of this account. */
   syncVersion: bigint({ mode: 'number' }).notNull().default(0),
+  /** The number of its sync records, deletion markers included. */
+  syncRecordCount: integer().notNull().default(0),
   createdAt: timestamp({ withTimezone: true }).notNull().defaultNow(),
 });
 

@@ -5,7 +5,7 @@ import { and, eq, gte } from 'drizzle-orm';
 import { getEntitlement } from '../billing/entitlements.js';
 import type { Queryable } from '../database/Database.js';
 import type { AlertUsage } from './contract.js';
-import type { LockedAccount } from './lockAccount.js';
+import type { LockedAccount } from '../account/lockAccount.js';
 import { alertMatches } from './tables.js';
 
 const FREE_MONTHLY_LIMIT = 5;

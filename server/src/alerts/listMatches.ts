@@ -4,7 +4,7 @@ import type { Queryable } from '../database/Database.js';
 import { raceColumns, toRace } from '../races/raceRows.js';
 import { races } from '../races/tables.js';
 import type { AlertMatch } from './contract.js';
-import type { LockedAccount } from './lockAccount.js';
+import type { LockedAccount } from '../account/lockAccount.js';
 import { buildHeldCondition } from './releaseHeldMatches.js';
 import { alertMatches } from './tables.js';
 

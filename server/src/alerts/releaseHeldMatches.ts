@@ -1,14 +1,12 @@
 import { and, eq, exists, gte, inArray, isNull, lt, type SQL } from 'drizzle-orm';
 
 import { runTransaction, type Database, type Queryable } from '../database/Database.js';
-import { toCalendarDate } from '../dates/calendarDate.js';
+import { getEarliestToday, toCalendarDate } from '../dates/calendarDate.js';
 import { races } from '../races/tables.js';
 import { getAlertUsage } from './alertUsage.js';
-import { lockAccount, type LockedAccount } from './lockAccount.js';
+import { lockAccount, type LockedAccount } from '../account/lockAccount.js';
 import { buildMatchCondition } from './matchCondition.js';
 import { alertMatches, alerts, availableRaces } from './tables.js';
-
-const WESTERNMOST_TIME_ZONE = 'Etc/GMT+12';
 
 /** Selects, from `alert_matches` joined with `races`, the held matches of future races that an active alert covers. */
 export function buildHeldCondition(database: Queryable, account: LockedAccount, now: Date): SQL | undefined {
@@ -54,7 +52,7 @@ export async function releaseAllHeldMatches(database: Database, now: Date): Prom
   const pastRaceIds = database
     .select({ id: races.id })
     .from(races)
-    .where(lt(races.date, toCalendarDate(now, WESTERNMOST_TIME_ZONE)));
+    .where(lt(races.date, getEarliestToday(now)));
   await database
     .delete(alertMatches)
     .where(and(isNull(alertMatches.sentAt), inArray(alertMatches.raceId, pastRaceIds)));

@@ -1,30 +1,16 @@
 import { and, eq, ne } from 'drizzle-orm';
 
 import { saveTimeZone } from '../account/accounts.js';
-import type { Session } from '../auth/sessions.js';
-import { runTransaction, type Database, type Queryable } from '../database/Database.js';
+import type { Queryable } from '../database/Database.js';
 import type { Dependencies } from '../Dependencies.js';
-import { ApiError } from '../http/ApiError.js';
 import { createRoute, type Route } from '../http/createRoute.js';
 import { getAlertUsage } from './alertUsage.js';
 import { alertEndpoints } from './contract.js';
 import { listMatches } from './listMatches.js';
-import { lockAccount, type LockedAccount } from './lockAccount.js';
+import { runWithAccountLock } from '../account/lockAccount.js';
 import { sendHeldMatches } from './releaseHeldMatches.js';
 import { createAlert, deleteAlert, listAlerts, updateAlert } from './savedAlerts.js';
 import { pushRegistrations } from './tables.js';
-
-function runWithAccountLock<Result>(
-  database: Database,
-  { accountId }: Session,
-  work: (transaction: Queryable, account: LockedAccount) => Promise<Result>,
-): Promise<Result> {
-  return runTransaction(database, async (transaction) => {
-    const account = await lockAccount(transaction, accountId);
-    if (!account) throw new ApiError('account_deleted', 'The account was deleted');
-    return work(transaction, account);
-  });
-}
 
 /** A token identifies a phone, so registering it ends the registration of any earlier session on that phone. */
 async function registerPushToken(transaction: Queryable, sessionId: string, pushToken: string): Promise<void> {
@@ -41,7 +27,7 @@ export function createAlertRoutes({ database, getNow }: Dependencies): Route[] {
   return [
     createRoute(alertEndpoints.listAlerts, async ({ session, query }) => {
       await saveTimeZone(database, session.accountId, query.timeZone);
-      return runWithAccountLock(database, session, async (transaction, account) => {
+      return runWithAccountLock(database, session.accountId, async (transaction, account) => {
         const now = getNow();
         // Otherwise a new month would show unused alerts beside paused matches until the next hourly job.
         await sendHeldMatches(transaction, account, now);
@@ -55,7 +41,7 @@ export function createAlertRoutes({ database, getNow }: Dependencies): Route[] {
 
     createRoute(alertEndpoints.createAlert, async ({ session, body }) => {
       await saveTimeZone(database, session.accountId, body.timeZone);
-      return runWithAccountLock(database, session, (transaction, account) =>
+      return runWithAccountLock(database, session.accountId, (transaction, account) =>
         createAlert(transaction, account, body, getNow()),
       );
     }),
@@ -69,7 +55,7 @@ export function createAlertRoutes({ database, getNow }: Dependencies): Route[] {
     ),
 
     createRoute(alertEndpoints.registerPushToken, ({ session, body }) =>
-      runWithAccountLock(database, session, (transaction) =>
+      runWithAccountLock(database, session.accountId, (transaction) =>
         registerPushToken(transaction, session.id, body.pushToken),
       ),
     ),

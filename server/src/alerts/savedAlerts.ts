@@ -4,7 +4,7 @@ import type { Queryable } from '../database/Database.js';
 import { ApiError } from '../http/ApiError.js';
 import { DISTANCE_BANDS } from '../races/raceConditions.js';
 import type { Alert, AlertCriteria } from './contract.js';
-import type { LockedAccount } from './lockAccount.js';
+import type { LockedAccount } from '../account/lockAccount.js';
 import { alerts } from './tables.js';
 
 const MAX_ALERT_COUNT = 50;

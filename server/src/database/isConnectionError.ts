@@ -1,9 +1,10 @@
 import pg from 'pg';
 
-// SQLSTATE classes: connection exception, insufficient resources, operator intervention.
+// SQLSTATE classes: connection exception, insufficient resources, operator intervention (statement timeout too).
 const UNAVAILABLE_SQLSTATE_PATTERN = /^(08|53|57)/;
 // pg reports these conditions without an error code.
-const CLIENT_MESSAGE_PATTERN = /^(Connection terminated|Client has encountered a connection error|timeout exceeded)/;
+const CLIENT_MESSAGE_PATTERN =
+  /^(Connection terminated|Client has encountered a connection error|timeout exceeded|Query read timeout)/;
 
 /** Whether `error` or one of its causes shows that PostgreSQL is unreachable, as opposed to a faulty query. */
 export function isConnectionError(error: unknown): boolean {

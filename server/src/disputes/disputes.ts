@@ -1,8 +1,12 @@
 import { and, desc, eq, isNull } from 'drizzle-orm';
 
+import type { LockedAccount } from '../account/lockAccount.js';
 import type { Queryable } from '../database/Database.js';
+import { ApiError } from '../http/ApiError.js';
 import type { Dispute, DisputeRequest } from './contract.js';
 import { disputes } from './tables.js';
+
+const MAX_DISPUTE_COUNT = 1000;
 
 export type DisputeRow = typeof disputes.$inferSelect;
 
@@ -22,13 +26,21 @@ function toDispute(row: DisputeRow): Dispute {
 }
 
 /** Returns the stored dispute unchanged if the account already has one with the id of `request`. */
-export async function createDispute(database: Queryable, accountId: string, request: DisputeRequest): Promise<Dispute> {
-  const [row] = await database
+export async function createDispute(
+  transaction: Queryable,
+  { id: accountId }: LockedAccount,
+  request: DisputeRequest,
+): Promise<Dispute> {
+  const [row] = await transaction
     .insert(disputes)
     .values({ ...request, accountId, createdAt: new Date(request.createdAt) })
     .onConflictDoUpdate({ target: [disputes.accountId, disputes.id], set: { accountId } })
     .returning();
   if (!row) throw new Error('Upsert into disputes returned no row');
+
+  if ((await transaction.$count(disputes, eq(disputes.accountId, accountId))) > MAX_DISPUTE_COUNT) {
+    throw new ApiError('invalid_request', `An account can have at most ${MAX_DISPUTE_COUNT} disputes`);
+  }
   return toDispute(row);
 }
 

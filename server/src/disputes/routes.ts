@@ -1,3 +1,4 @@
+import { runWithAccountLock } from '../account/lockAccount.js';
 import type { Dependencies } from '../Dependencies.js';
 import { createRoute, type Route } from '../http/createRoute.js';
 import { disputeEndpoints } from './contract.js';
@@ -6,7 +7,9 @@ import { createDispute, listAccountDisputes } from './disputes.js';
 export function createDisputeRoutes({ database }: Dependencies): Route[] {
   return [
     createRoute(disputeEndpoints.createDispute, ({ session, body }) =>
-      createDispute(database, session.accountId, body),
+      runWithAccountLock(database, session.accountId, (transaction, account) =>
+        createDispute(transaction, account, body),
+      ),
     ),
 
     createRoute(disputeEndpoints.listDisputes, async ({ session }) => ({

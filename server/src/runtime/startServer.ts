@@ -4,22 +4,28 @@ import type { AddressInfo } from 'node:net';
 
 import { createCleanupJob } from '../auth/createCleanupJob.js';
 import { createCatalogJobs } from '../catalog/createCatalogJobs.js';
-import { closeDatabase } from '../database/Database.js';
+import { closeDatabase, type Database } from '../database/Database.js';
 import type { Dependencies } from '../Dependencies.js';
 import { startPeriodicJob } from './startPeriodicJob.js';
 
 const SHUTDOWN_TIMEOUT_MS = 15_000;
 
 /**
- * Serves `app` and runs the periodic jobs. On SIGINT or SIGTERM, requests and jobs in progress finish before the
- * process exits. Returns the bound port, which differs from `port` if that is 0.
+ * Serves `app` and runs the periodic jobs on `jobDatabase`, a pool with a long query timeout. On SIGINT or SIGTERM,
+ * requests and jobs in progress finish before the process exits. Returns the bound port, for a `port` of 0.
  */
-export async function startServer(app: RequestListener, port: number, dependencies: Dependencies): Promise<number> {
+export async function startServer(
+  app: RequestListener,
+  port: number,
+  dependencies: Dependencies,
+  jobDatabase: Database,
+): Promise<number> {
   const { database, logger } = dependencies;
   const server = createServer(app).listen(port);
   await once(server, 'listening');
 
-  const jobs = [createCleanupJob(dependencies), ...createCatalogJobs(dependencies)];
+  const jobDependencies = { ...dependencies, database: jobDatabase };
+  const jobs = [createCleanupJob(jobDependencies), ...createCatalogJobs(jobDependencies)];
   const jobStoppers = jobs.map((job) => startPeriodicJob(job, logger));
 
   async function shutDown(): Promise<void> {
@@ -34,7 +40,7 @@ export async function startServer(app: RequestListener, port: number, dependenci
     // `close` ends only the connections that are idle now. This ends the others once their response is sent.
     setInterval(() => server.closeIdleConnections(), 100).unref();
     await Promise.all([once(server.close(), 'close'), ...jobStoppers.map((stopJob) => stopJob())]);
-    await closeDatabase(database);
+    await Promise.all([database, jobDatabase].map(closeDatabase));
   }
   process.on('SIGINT', shutDown).on('SIGTERM', shutDown);
 

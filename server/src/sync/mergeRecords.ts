@@ -8,6 +8,10 @@ function getRecordKey({ type, id }: SyncRecord): string {
   return `${type}:${id}`;
 }
 
+export function countRecordKeys(records: SyncRecord[]): number {
+  return new Set(records.map(getRecordKey)).size;
+}
+
 /** Orders by `updatedAt`, then by content, so that a tie has the same winner in any order of arrival. */
 function compareRecords(first: SyncRecord, second: SyncRecord): number {
   const timeDifferenceMs = Date.parse(first.updatedAt) - Date.parse(second.updatedAt);

@@ -1,11 +1,11 @@
 import { saveTimeZone } from '../account/accounts.js';
-import { runTransaction } from '../database/Database.js';
+import { runWithAccountLock } from '../account/lockAccount.js';
 import type { Dependencies } from '../Dependencies.js';
 import { ApiError } from '../http/ApiError.js';
 import { createRoute, type Route } from '../http/createRoute.js';
 import { syncEndpoints, type SyncRecord } from './contract.js';
 import { readChanges } from './readRecords.js';
-import { storeRecords } from './storeRecords.js';
+import { getVersionBound, storeRecords } from './storeRecords.js';
 
 function assertOwnAthlete(records: SyncRecord[], accountId: string): void {
   const index = records.findIndex((record) => record.type === 'athlete' && record.id !== accountId);
@@ -17,13 +17,15 @@ export function createSyncRoutes({ database, getNow }: Dependencies): Route[] {
     createRoute(syncEndpoints.syncRecords, async ({ session: { accountId }, body }) => {
       assertOwnAthlete(body.records, accountId);
       await saveTimeZone(database, accountId, body.timeZone);
-      const issuedVersion = await runTransaction(database, (transaction) =>
-        storeRecords(transaction, accountId, body.records, getNow()),
-      );
+      const versionBound = await runWithAccountLock(database, accountId, async (transaction, account) => {
+        const now = getNow();
+        await storeRecords(transaction, account, body.records, now);
+        return getVersionBound(account, now);
+      });
 
-      // A cursor that was never issued comes from before the restore of a backup, and would hide new changes.
+      // A cursor above the bound was not issued by this database, and would hide new changes.
       const cursorVersion = Number(body.cursor ?? 0);
-      return readChanges(database, accountId, cursorVersion <= issuedVersion ? cursorVersion : 0);
+      return readChanges(database, accountId, cursorVersion <= versionBound ? cursorVersion : 0);
     }),
   ];
 }

@@ -1,9 +1,9 @@
 import { sql } from 'drizzle-orm';
-import { describe, expect, it } from 'vitest';
+import { describe, expect, it, onTestFinished } from 'vitest';
 
 import { createCleanupJob } from '../../src/auth/createCleanupJob.js';
 import { buildAthleteRecord, postSync } from '../support/syncClient.js';
-import { countRowsByTable } from '../support/testDatabase.js';
+import { countRowsByTable, holdLock } from '../support/testDatabase.js';
 import { createClient, setUpTestServer } from '../support/testServer.js';
 
 const server = await setUpTestServer();
@@ -34,6 +34,14 @@ describe('sign-in codes', () => {
     const { body } = await verifyCode(await requestCode(' Ann@Example.COM '), 'ANN@example.com');
 
     expect(body.accountId).toBe(accountId);
+  });
+
+  it('opens a session while a catalog import holds the key of the account', async () => {
+    await server.signIn(EMAIL);
+    const lock = await holdLock(server.database, 'SELECT FROM accounts FOR KEY SHARE');
+    onTestFinished(lock.release);
+
+    expect((await verifyCode(await requestCode()).timeout(10_000)).status).toBe(200);
   });
 
   it('reports an account whose synced athlete finished onboarding', async () => {

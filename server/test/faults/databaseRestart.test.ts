@@ -3,6 +3,7 @@ import supertest from 'supertest';
 import { describe, expect, it, onTestFinished, vi } from 'vitest';
 
 import { closeDatabase, openDatabase, runTransaction } from '../../src/database/Database.js';
+import { isConnectionError } from '../../src/database/isConnectionError.js';
 import { startDatabaseProxy } from '../support/databaseProxy.js';
 import { buildNumberRecords, pullAllRecords } from '../support/syncClient.js';
 import { createClient, setUpTestServer } from '../support/testServer.js';
@@ -45,7 +46,7 @@ describe('database outage', () => {
     await database.execute(sql`SELECT 1`);
 
     proxy.goOffline();
-    await expect(runTransaction(database, async () => undefined)).rejects.toThrow('begin');
+    await expect(runTransaction(database, async () => undefined)).rejects.toSatisfy(isConnectionError);
 
     expect(database.$client.totalCount).toBe(0);
   });

@@ -13,8 +13,9 @@ export async function startDatabaseProxy(databaseUrl) {
 
   const proxy = createServer((socket) => {
     if (!isOnline) return void socket.resetAndDestroy();
-    sockets.add(socket);
-    pipeline(socket, connect(target), socket, () => sockets.delete(socket));
+    const upstream = connect(target);
+    sockets.add(socket).add(upstream);
+    pipeline(socket, upstream, socket, () => [socket, upstream].forEach((end) => sockets.delete(end)));
   }).listen(0, '127.0.0.1');
   await once(proxy, 'listening');
 
@@ -31,6 +32,8 @@ export async function startDatabaseProxy(databaseUrl) {
   return {
     url: `postgresql://${credentials}@127.0.0.1:${proxy.address().port}/${database}`,
     goOffline,
+    /** Keeps the current connections open but forwards nothing more on them. */
+    stallConnections: () => sockets.forEach((socket) => socket.unpipe().pause()),
     goOnline: () => void (isOnline = true),
   };
 }
