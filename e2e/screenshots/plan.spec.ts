@@ -57,6 +57,13 @@ test('locked plan and target', async ({ page }) => {
   await captureScreen(page, 'target-locked');
 });
 
+test('locked plan without races', async ({ page }) => {
+  await openAppWith(page);
+  await page.goto('/plan');
+  await expect(getButton(page, 'Unlock with Season')).toBeVisible();
+  await captureScreen(page, 'plan-locked-example');
+});
+
 test('race-day target', async ({ page }) => {
   await openAppWith(page, { tier: 'season', trackedRaces: [{ name: 'Spring Half' }] });
   await page.goto('/target/r_102');
