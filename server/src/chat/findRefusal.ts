@@ -5,7 +5,9 @@ import { createPhrasePattern } from './normalizeText.js';
 export type Refusal =
   'question' | 'negation' | 'uncertainty' | 'intention' | 'otherPerson' | 'otherAction' | 'severalActions';
 
-export const CLAUSE_BOUNDARY = / , |\b(?:so|but|because|cos|coz|cuz|since)\b/;
+/** Punctuation after a word that cannot end a clause is only a pause, as in "should I... drop Berlin". */
+export const CLAUSE_BOUNDARY =
+  /(?<!\b(?:i|we|not|dont|never|might|should|could|to|of|about)) , |\b(?:so|but|because|cos|coz|cuz|since)\b/;
 
 const QUESTION_OPENING = /(?:^|, )(?:(?:so|ok|and|but|hey|hi) )?(?:is|are|does|has|was|will|did (?:my|it))\b/;
 const QUESTION_WORD = createPhrasePattern([

@@ -48,6 +48,9 @@ export const CONTEXT_PHRASES_WITHOUT_ACTION = [
   'Pogacar has an ftp of 420',
   // Questions and hypotheticals
   'quick question should i drop berlin',
+  'should I... drop berlin',
+  'thinking about... dropping berlin',
+  "don't 🙅 drop berlin",
   'would it be crazy to add UTMB',
   'suppose I dropped the spring half',
   "once I get paid I'll enter the dublin marathon",
