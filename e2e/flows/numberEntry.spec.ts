@@ -1,6 +1,6 @@
 import { buildRideNumbers } from '../../test/support/seedAccount';
 import { openAppWith, openTab } from '../support/app';
-import { editNumber, getField, pressButton } from '../support/numbers';
+import { editNumber, getField, openSheet, pressButton } from '../support/numbers';
 import { expect, test } from '../support/test';
 
 const INPUT_METHODS = {
@@ -52,13 +52,13 @@ for (const [methodName, enterText] of Object.entries(INPUT_METHODS)) {
     await openTab(page, 'Profile');
 
     for (const text of ['65,5', '65.5', ' 65.5 ']) {
-      await pressButton(page, /^Body mass, 75 kg/);
+      await openSheet(page, /^Body mass, 75 kg/);
       await saveText(page, 'Body mass', text);
       await expect(page.getByRole('button', { name: /^Body mass, 65.5 kg/ })).toBeVisible();
       await pressButton(page, 'Undo');
     }
 
-    await pressButton(page, /^Body mass, 75 kg/);
+    await openSheet(page, /^Body mass, 75 kg/);
     for (const [text, expected] of [
       ['65abc', 'Enter mass as a number'],
       ['', 'Enter your body mass'],

@@ -1,4 +1,4 @@
-import type { Page } from '@playwright/test';
+import { expect, type Page } from '@playwright/test';
 import { format, startOfISOWeek, subDays, subWeeks } from 'date-fns';
 
 export function getField(page: Page, name: string | RegExp) {
@@ -18,9 +18,15 @@ export async function pressButton(page: Page, name: string | RegExp) {
   await page.getByRole('button', { name, exact: true }).click();
 }
 
+/** In a browser a sheet takes focus once the page is idle, which would interrupt typing that started before. */
+export async function openSheet(page: Page, buttonName: string | RegExp) {
+  await page.getByRole('button', { name: buttonName }).click();
+  await expect(page.getByRole('button', { name: 'Close' })).toBeFocused();
+}
+
 /** Opens the sheet of a number on Profile. */
 export async function editNumber(page: Page, label: string) {
-  await page.getByRole('button', { name: `Edit ${label},` }).click();
+  await openSheet(page, `Edit ${label},`);
 }
 
 export async function openHistory(page: Page, label: string) {

@@ -41,7 +41,7 @@ export function HistorySummary({ kind, rows, newestRow }: HistorySummaryProps): 
   const notes = [
     formatLastUpdated(enteredAt, today),
     isMonthly && 'Monthly averages',
-    kind === 'thresholdPace' && points.length > 1 && 'Higher is faster',
+    kind === 'thresholdPace' && points.length > 1 && 'Up is faster',
   ];
 
   return (
