@@ -19,7 +19,7 @@ export default function TargetRoute(): ReactElement {
       <EmptyState
         icon="crosshair"
         title="Track this race first"
-        message="Targets and splits are for the races on your list."
+        message="Once it’s one of your races, you can set a target time and see your splits."
         action={{
           label: 'Open the race',
           onPress: () => router.dismissTo({ pathname: '/race/[raceId]', params: { raceId } }),

@@ -1,9 +1,9 @@
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 
-import { useUnitSystem } from '../../hooks/useAthlete';
 import { useTier } from '../../hooks/useTier';
-import { describeTarget, getRaceTarget } from '../../lib/plan/raceTarget';
+import { getRaceTarget } from '../../lib/plan/raceTarget';
+import { describeRangePosition } from '../../lib/results/describeResult';
 import type { TrackedRaceView } from '../../lib/tracking/trackedRaceView';
 import { formatDuration } from '../../lib/units/duration';
 import { Badge } from '../ui/Badge';
@@ -16,7 +16,6 @@ export function openTarget(raceId: string): void {
 
 /** Opens the race-day target of an upcoming race, or of a completed one that had a target. Renders nothing otherwise. */
 export function TargetRow({ view }: { view: TrackedRaceView }): ReactElement | null {
-  const unitSystem = useUnitSystem();
   const isLocked = useTier() === 'free';
   const hasCompletedTarget = view.result !== undefined && view.trackedRace.targetSec !== undefined;
   const isUpcoming = view.isActive && !view.needsResult && !view.race.isCancelled;
@@ -26,7 +25,7 @@ export function TargetRow({ view }: { view: TrackedRaceView }): ReactElement | n
   return (
     <ListRow
       title="Race-day target"
-      caption={target ? describeTarget(view.race, target, unitSystem) : 'A time and splits to race to'}
+      caption={target?.range ? describeRangePosition(target.targetSec, target.range) : 'A time and splits to race to'}
       value={target && formatDuration(target.targetSec)}
       leading={<IconTile icon="crosshair" />}
       trailing={isLocked && <Badge label="Season" icon="lock" />}

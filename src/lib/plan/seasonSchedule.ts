@@ -89,5 +89,5 @@ export function buildPreviewSchedule(views: TrackedRaceView[], today: string): S
 export function buildExampleSchedule(sport: Sport, today: string): SeasonSchedule | undefined {
   const date = addCalendarDays(today, EXAMPLE_WEEK_COUNT * daysInWeek);
   const distanceKm = EXAMPLE_DISTANCE_KM[sport];
-  return buildSchedule(today, { id: 'example', name: 'Your big day', date, sport, distanceKm, isEstimated: false });
+  return buildSchedule(today, { id: 'example', name: 'Example race', date, sport, distanceKm, isEstimated: false });
 }
