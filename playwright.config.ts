@@ -6,6 +6,9 @@ import { getDevDatabaseUrl, replaceDatabaseName } from './server/dev/localDataba
 
 const SERVER_START_TIMEOUT_MS = 300_000;
 
+// The tests, the server's fixtures and the browser must agree on today's date.
+process.env.TZ = 'Europe/London';
+
 export default defineConfig({
   fullyParallel: true,
   workers: 2,
@@ -18,7 +21,7 @@ export default defineConfig({
     baseURL: APP_URL,
     viewport: { width: 390, height: 844 },
     locale: 'en-IE',
-    timezoneId: 'Europe/London',
+    timezoneId: process.env.TZ,
     storageState: {
       cookies: [],
       origins: [{ origin: APP_URL, localStorage: [{ name: 'dev.apiUrl', value: API_URL }] }],

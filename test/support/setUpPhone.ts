@@ -1,4 +1,8 @@
 import 'react-native-gesture-handler/jestSetup';
+import { globalAgent } from 'node:http';
+
+// Loading the routes blocks the event loop for so long that the server closes the previous file's idle connections.
+beforeAll(() => globalAgent.destroy());
 
 jest.mock('@react-native-async-storage/async-storage', () =>
   require('@react-native-async-storage/async-storage/jest/async-storage-mock'),
