@@ -1,6 +1,7 @@
 import { buildReadinessRecords } from '../../test/support/raceRecords';
 import { buildRunNumbers } from '../../test/support/seedAccount';
 import { openAppWith, setOffline } from '../support/app';
+import { openSheet } from '../support/numbers';
 import { expect, test } from '../support/test';
 
 const SPRING_HALF_GOAL = { name: 'Spring Half', isGoal: true };
@@ -13,7 +14,7 @@ test('acceptance check 4: a longer run raises readiness at once, and the chart h
   });
   await expect(page.getByRole('button', { name: /^Goal race: Spring Half,.*readiness 85 of 100$/ })).toBeVisible();
 
-  await page.getByRole('button', { name: /^Longest run, 8 of 16 km, \+15 readiness/ }).click();
+  await openSheet(page, /^Longest run, 8 of 16 km, \+15 readiness/);
   await page.getByRole('textbox', { name: 'Longest run' }).fill('16');
   await page.getByRole('button', { name: 'Save' }).click();
 

@@ -3,6 +3,7 @@ import type { Page } from '@playwright/test';
 import { buildTrackedRaceRecord, buildUnloggedRaceRecords } from '../../test/support/raceRecords';
 import type { AccountSeed } from '../../test/support/seedAccount';
 import { getVisibleText, openApp, openAppWith, openTab, setOffline } from '../support/app';
+import { editNumber, openSheet } from '../support/numbers';
 import { fillResult, logResult, openResultSheet, showCompletedRaces } from '../support/results';
 import { expect, test } from '../support/test';
 
@@ -19,7 +20,7 @@ function getResultRow(page: Page) {
 
 async function expectThresholdPace(page: Page, pace: string) {
   await openTab(page, 'Profile');
-  await page.getByRole('button', { name: /^Edit Threshold pace/ }).click();
+  await editNumber(page, 'Threshold pace');
   await expect(page.getByRole('textbox', { name: 'Threshold pace' })).toHaveValue(pace);
 }
 
@@ -114,7 +115,7 @@ test('an edited finish time is judged against the same range', async ({ page }) 
   await openRacesTab(page);
   await logResult(page, '5030', 7);
 
-  await page.getByRole('button', { name: /^Edit result/ }).click();
+  await openSheet(page, /^Edit result/);
   await fillResult(page, '5201', 7);
   await page.getByRole('button', { name: 'Save result' }).click();
 

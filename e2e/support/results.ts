@@ -1,6 +1,7 @@
 import type { Page } from '@playwright/test';
 
 import { openTab } from './app';
+import { openSheet } from './numbers';
 
 export async function showCompletedRaces(page: Page) {
   await openTab(page, 'Races');
@@ -8,7 +9,7 @@ export async function showCompletedRaces(page: Page) {
 }
 
 export async function openResultSheet(page: Page) {
-  await page.getByRole('button', { name: /^Log result for/ }).click();
+  await openSheet(page, /^Log result for/);
 }
 
 /** Types the digits one by one, as on a number pad, and picks the effort. */
