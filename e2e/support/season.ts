@@ -2,6 +2,7 @@ import { expect, type Page } from '@playwright/test';
 
 import { getDateInDays } from '../../test/support/seedAccount';
 import { openTab } from './app';
+import { openSheet } from './numbers';
 
 export const PEAK_MARATHON = { name: 'Autumn Peak Marathon', role: 'peak', dateOverride: getDateInDays(60) } as const;
 export const TWO_RACES = [{ name: 'Canal Flat 10K' }, { name: 'Spring Half', isGoal: true }];
@@ -27,7 +28,7 @@ export async function openPlan(page: Page) {
 }
 
 export async function saveTarget(page: Page, digits: string) {
-  await getButton(page, /^(Edit target|Set your own target)$/).click();
+  await openSheet(page, /^(Edit target|Set your own target)$/);
   await page.getByRole('textbox', { name: 'Target time' }).clear();
   await page.getByRole('textbox', { name: 'Target time' }).pressSequentially(digits);
   await getButton(page, 'Save target').click();
