@@ -7,15 +7,17 @@ import { BackBar } from '../components/ui/BackBar';
 import { IconButton } from '../components/ui/IconButton';
 import { Screen } from '../components/ui/Screen';
 import { ScreenHeader } from '../components/ui/ScreenHeader';
-import { useAlertRefresh, useAlerts } from '../hooks/useAlerts';
+import { useAlerts } from '../hooks/useAlerts';
 import { useAthlete } from '../hooks/useAthlete';
+import { useRefresh } from '../hooks/useRefresh';
 import { type AlertDraft, buildSearchAlertDraft } from '../lib/alerts/alertDraft';
 import { getHomePoint } from '../lib/search/coordinates';
+import { refreshAlerts } from '../sync/alerts';
 
 export default function AlertsRoute(): ReactElement {
   const athlete = useAthlete();
   const { alerts, sentMatches, pausedMatches, usage } = useAlerts();
-  const refresh = useAlertRefresh();
+  const refresh = useRefresh(['alerts'], refreshAlerts);
   const [draft, setDraft] = useState<AlertDraft>();
   const [segment, setSegment] = useState<AlertSegment>();
 

@@ -4,24 +4,33 @@ import { AppState } from 'react-native';
 
 import type { PushMessage } from '../services/push';
 import { useServices } from '../services/ServicesContext';
+import { refreshAlerts } from '../sync/alerts';
+import { reportUnexpectedError } from '../sync/runtimeServices';
 import { showSuccess } from './feedback';
-import { useAlertRefresh } from './useAlerts';
 import { usePush } from './usePush';
+import { useTier } from './useTier';
+
+function refreshMatches(): void {
+  refreshAlerts().catch((error: unknown) => reportUnexpectedError(error, 'refreshAlerts'));
+}
+
+function showPushMessage({ raceId, title }: PushMessage): void {
+  refreshMatches();
+  showSuccess(title, {
+    label: 'View',
+    onPress: () => router.navigate({ pathname: '/race/[raceId]', params: { raceId } }),
+  });
+}
 
 /** Keeps the phone registered for push and shows each received message. Call it once, while signed in. */
 export function useAlertNotifications(): void {
   const { push } = useServices();
   const { refreshRegistration } = usePush();
-  const { retry: refreshMatches } = useAlertRefresh();
+  const tier = useTier();
 
-  const handleMessage = useEffectEvent(({ raceId, title }: PushMessage) => {
-    refreshMatches();
-    showSuccess(title, {
-      label: 'View',
-      onPress: () => router.navigate({ pathname: '/race/[raceId]', params: { raceId } }),
-    });
-  });
-  useEffect(() => push.onReceive((message) => handleMessage(message)), [push]);
+  useEffect(() => push.onReceive(showPushMessage), [push]);
+  // An upgrade releases the paused matches and removes the monthly limit.
+  useEffect(() => refreshMatches(), [tier]);
 
   // The athlete may have allowed notifications in the system settings.
   const handleForeground = useEffectEvent(refreshRegistration);

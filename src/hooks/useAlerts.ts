@@ -1,9 +1,6 @@
 import type { Alert, AlertMatch, AlertUsage } from '../api/schema.generated';
 import { alertListStore, alertMatchListStore, alertUsageStore } from '../store/alertStore';
-import { refreshAlerts } from '../sync/alerts';
-import { type Refresh, useRefresh } from './useRefresh';
 import { useStoreValue } from './useStoreValue';
-import { useTier } from './useTier';
 
 interface AlertState {
   alerts: Alert[];
@@ -22,9 +19,4 @@ export function useAlerts(): AlertState {
     pausedMatches: matches.filter(({ status }) => status === 'paused'),
     usage: useStoreValue(alertUsageStore),
   };
-}
-
-/** Also refreshes when the tier changes, because an upgrade releases the paused matches. */
-export function useAlertRefresh(): Refresh {
-  return useRefresh(['alerts', useTier()], refreshAlerts);
 }

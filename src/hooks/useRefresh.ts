@@ -10,7 +10,7 @@ export interface Refresh {
   pullToRefresh: { refreshing: boolean; onRefresh: () => void };
 }
 
-/** Runs `refreshStore`, which writes to a store, on mount, on reconnection and when `queryKey` changes. */
+/** Runs `refreshStore`, which writes to a store, on mount and on reconnection. */
 export function useRefresh(queryKey: QueryKey, refreshStore: () => Promise<void>): Refresh {
   const [isPulled, setIsPulled] = useState(false);
   const { error, isFetching, refetch } = useQuery({
