@@ -1,5 +1,5 @@
-import { FlashList } from '@shopify/flash-list';
-import { type ReactElement, type ReactNode } from 'react';
+import type { ReactElement, ReactNode } from 'react';
+import { FlatList } from 'react-native';
 import { YStack } from 'tamagui';
 
 import type { Alert, AlertMatch, AlertUsage } from '../../api/schema.generated';
@@ -86,17 +86,15 @@ export function AlertList(props: AlertListProps): ReactElement {
   function renderRow({ item: row }: { item: Row }): ReactElement {
     if (row.type === 'section') return <SectionTitle title={row.title} caption={row.caption} />;
     if (row.type === 'match') return <MatchRow match={row.match} />;
-    // The key keeps a recycled row from showing the pending switch of another alert.
-    return <AlertRow key={row.id} alert={row.alert} onEdit={() => onEdit(row.alert)} />;
+    return <AlertRow alert={row.alert} onEdit={() => onEdit(row.alert)} />;
   }
 
+  // FlashList 2.0 throws when a row reports its layout after the data has shrunk, as it does here on an upgrade.
   return (
-    <FlashList
+    <FlatList
       data={rows}
       keyExtractor={(row) => row.id}
-      getItemType={(row) => row.type}
       renderItem={renderRow}
-      maintainVisibleContentPosition={{ disabled: true }}
       contentContainerStyle={{ paddingBottom: space.xl }}
       {...refresh.pullToRefresh}
       ListHeaderComponent={

@@ -20,21 +20,25 @@ function Message({ message }: { message: ChatMessage }): ReactElement {
 
 export function ChatRowView({ row }: { row: ChatRow }): ReactElement {
   return (
-    <YStack paddingHorizontal="gutter" paddingTop="md" gap="md">
+    <YStack paddingHorizontal="gutter" paddingTop="md">
       {row.type === 'day' && (
         <Text variant="label" color="text-secondary" textAlign="center" paddingTop="xs">
           {row.label}
         </Text>
       )}
       {row.type === 'message' && <Message message={row.message} />}
-      {row.type === 'pending' && (
-        <>
-          <MessageBubble sender="user" text={row.text} />
-          <Bubble sender="assistant">
-            <PulsingDots label="Waiting for a reply" color="text-secondary" />
-          </Bubble>
-        </>
-      )}
+    </YStack>
+  );
+}
+
+/** A message that the server has not answered yet. */
+export function PendingMessage({ text }: { text: string }): ReactElement {
+  return (
+    <YStack paddingHorizontal="gutter" paddingTop="md" gap="md">
+      <MessageBubble sender="user" text={text} />
+      <Bubble sender="assistant">
+        <PulsingDots label="Waiting for a reply" color="text-secondary" />
+      </Bubble>
     </YStack>
   );
 }

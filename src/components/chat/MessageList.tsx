@@ -7,7 +7,7 @@ import { useToday } from '../../hooks/useToday';
 import { buildChatRows, type ChatRow } from '../../lib/chat/chatRows';
 import type { ChatMessage } from '../../lib/records';
 import { space } from '../../theme/tokens';
-import { ChatRowView } from './ChatRowView';
+import { ChatRowView, PendingMessage } from './ChatRowView';
 
 function getRowType(row: ChatRow): string {
   return row.type === 'message' ? (row.message.proposedAction?.type ?? 'text') : row.type;
@@ -20,7 +20,7 @@ interface MessageListProps {
 
 export function MessageList({ messages, pendingText }: MessageListProps): ReactElement {
   const listRef = useRef<FlashListRef<ChatRow>>(null);
-  const rows = buildChatRows(messages, pendingText, useToday());
+  const rows = buildChatRows(messages, useToday());
   // FlashList's own `scrollToEnd` is deferred, and throws if the list unmounts first.
   const { resume, handleResize, handleScroll } = useFollowListEnd(() =>
     listRef.current?.getNativeScrollRef()?.scrollToEnd({ animated: false }),
@@ -39,6 +39,7 @@ export function MessageList({ messages, pendingText }: MessageListProps): ReactE
         keyExtractor={(row) => row.key}
         getItemType={getRowType}
         renderItem={({ item }) => <ChatRowView row={item} />}
+        ListFooterComponent={pendingText === undefined ? null : <PendingMessage text={pendingText} />}
         maintainVisibleContentPosition={{ startRenderingFromBottom: true }}
         onContentSizeChange={handleResize}
         onScroll={handleScroll}

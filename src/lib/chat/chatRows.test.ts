@@ -5,8 +5,8 @@ function buildMessage(id, date, time) {
   return { id, role: 'user', text: id, at: buildTimestamp(date, time) };
 }
 
-function listRowNames(messages, pendingText) {
-  return buildChatRows(messages, pendingText, TODAY).map((row) => row.label ?? row.key);
+function listRowNames(messages) {
+  return buildChatRows(messages, TODAY).map((row) => row.label ?? row.key);
 }
 
 it('puts a separator before each local day', () => {
@@ -17,9 +17,5 @@ it('puts a separator before each local day', () => {
     buildMessage('d', TODAY, '00:30'),
   ];
 
-  expect(listRowNames(messages, undefined)).toEqual(['Thu 31 Dec 2026', 'a', 'Yesterday', 'b', 'c', 'Today', 'd']);
-});
-
-it('puts a pending message under today', () => {
-  expect(listRowNames([buildMessage('a', '2027-01-10')], 'add london')).toEqual(['Yesterday', 'a', 'Today', 'pending']);
+  expect(listRowNames(messages)).toEqual(['Thu 31 Dec 2026', 'a', 'Yesterday', 'b', 'c', 'Today', 'd']);
 });

@@ -4,12 +4,7 @@ import type { ChatMessage } from '../records';
 
 export const MAX_MESSAGE_LENGTH = 500;
 
-export type ChatRow = { key: string } & (
-  | { type: 'day'; label: string }
-  | { type: 'message'; message: ChatMessage }
-  /** A message that the server has not answered yet. */
-  | { type: 'pending'; text: string }
-);
+export type ChatRow = { key: string } & ({ type: 'day'; label: string } | { type: 'message'; message: ChatMessage });
 
 function formatDayLabel(date: string, today: string): string {
   if (date === today) return 'Today';
@@ -17,19 +12,14 @@ function formatDayLabel(date: string, today: string): string {
 }
 
 /** `messages`, which must be oldest first, with a separator before each local day. */
-export function buildChatRows(messages: ChatMessage[], pendingText: string | undefined, today: string): ChatRow[] {
+export function buildChatRows(messages: ChatMessage[], today: string): ChatRow[] {
   const rows: ChatRow[] = [];
   let lastDate: string | undefined;
-
-  function appendRow(row: ChatRow, date: string): void {
+  for (const message of messages) {
+    const date = toCalendarDate(new Date(message.at));
     if (date !== lastDate) rows.push({ type: 'day', key: `day:${date}`, label: formatDayLabel(date, today) });
-    rows.push(row);
+    rows.push({ type: 'message', key: message.id, message });
     lastDate = date;
   }
-
-  for (const message of messages) {
-    appendRow({ type: 'message', key: message.id, message }, toCalendarDate(new Date(message.at)));
-  }
-  if (pendingText !== undefined) appendRow({ type: 'pending', key: 'pending', text: pendingText }, today);
   return rows;
 }
