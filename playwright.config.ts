@@ -1,8 +1,7 @@
 import { defineConfig } from '@playwright/test';
 
-import { API_PORT, API_URL, APP_PORT, APP_URL } from './e2e/support/addresses';
+import { API_PORT, API_URL, APP_PORT, APP_URL, DATABASE_URL } from './e2e/support/addresses';
 import { findChromium } from './scripts/findChromium';
-import { getDevDatabaseUrl, replaceDatabaseName } from './server/dev/localDatabase';
 
 const SERVER_START_TIMEOUT_MS = 300_000;
 
@@ -11,12 +10,11 @@ process.env.TZ = 'Europe/London';
 
 export default defineConfig({
   fullyParallel: true,
-  workers: 2,
+  workers: '75%',
   timeout: 90_000,
   expect: { timeout: 15_000 },
   forbidOnly: Boolean(process.env.CI),
   reporter: 'list',
-  globalSetup: './e2e/support/buildBundle.ts',
   use: {
     baseURL: APP_URL,
     viewport: { width: 390, height: 844 },
@@ -43,22 +41,15 @@ export default defineConfig({
     {
       command: 'npm run dev --prefix server',
       url: `${API_URL}/health`,
-      env: {
-        PORT: API_PORT,
-        DATABASE_URL: replaceDatabaseName(getDevDatabaseUrl(), `startworthy_e2e_${API_PORT}_test`),
-      },
+      env: { PORT: API_PORT, DATABASE_URL },
       reuseExistingServer: !process.env.CI,
       timeout: SERVER_START_TIMEOUT_MS,
     },
     {
-      command: `expo start dev --web --no-dev --port ${APP_PORT}`,
-      url: `${APP_URL}/status`,
-      env: {
-        EXPO_OFFLINE: '1',
-        EXPO_NO_TELEMETRY: '1',
-        EXPO_UNSTABLE_HEADLESS: '1',
-        BROWSER: 'none',
-      },
+      command: `expo export --platform web --no-minify && sirv dist --single --quiet --port ${APP_PORT}`,
+      cwd: 'dev',
+      url: APP_URL,
+      env: { EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1' },
       reuseExistingServer: !process.env.CI,
       timeout: SERVER_START_TIMEOUT_MS,
     },

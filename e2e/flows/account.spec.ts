@@ -1,14 +1,8 @@
 import { createEmail } from '../../test/support/seedAccount';
-import {
-  listAccountKeys,
-  openSettings,
-  pressButton,
-  pressSheetButton,
-  readSharedFile,
-  refuseRequests,
-} from '../support/account';
+import { listAccountKeys, openSettings, readSharedFile } from '../support/account';
 import { API_URL } from '../support/addresses';
 import { getVisibleText, openApp, openAppWith, openTab, setOffline, signIn } from '../support/app';
+import { pressButton, pressSheetButton } from '../support/controls';
 import { expect, test as baseTest } from '../support/test';
 
 const test = baseTest.extend({
@@ -74,7 +68,7 @@ test.describe('backup', () => {
 
   test('a failed backup is shown', async ({ page }) => {
     await openAppWith(page);
-    await refuseRequests(page, '/sync', 503, 'service_unavailable');
+    await failRequests(page, '/sync', 503, 'service_unavailable');
     await switchToMiles(page);
     await pressButton(page, 'Back');
 
@@ -160,7 +154,7 @@ test.describe('deleting the account', () => {
 
   test('can be tried again after a server failure', async ({ page }) => {
     await openAppWith(page);
-    const acceptRequests = await refuseRequests(page, '/account', 500, 'internal_error');
+    const acceptRequests = await failRequests(page, '/account', 500, 'internal_error');
     await confirmDeletion(page);
     await expect(getVisibleText(page, 'Something went wrong on our side')).toBeVisible();
     await acceptRequests();

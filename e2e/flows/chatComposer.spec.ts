@@ -31,7 +31,7 @@ test('a timeout keeps the message', async ({ page }) => {
 
 test('a server error keeps the message', async ({ page }) => {
   await openChatWith(page);
-  await failRequests(page, `${API_URL}/chat`);
+  await failRequests(page, '/chat');
 
   await submitMessage(page, 'add the spring half');
 

@@ -1,5 +1,6 @@
 import { getVisibleText, openAppWith, openRace, openTab } from '../support/app';
-import { expireSeason, getButton, THREE_RACES, TWO_RACES } from '../support/season';
+import { expireSeason, THREE_RACES, TWO_RACES } from '../support/season';
+import { getButton } from '../support/controls';
 import { expect, test } from '../support/test';
 
 const SKYLINE = 'Valley Skyline Trail Half';

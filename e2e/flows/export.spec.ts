@@ -1,6 +1,7 @@
 import { createEmail } from '../../test/support/seedAccount';
-import { pressButton, readSharedFile } from '../support/account';
+import { readSharedFile } from '../support/account';
 import { openApp, openAppWith, openTab, setOffline } from '../support/app';
+import { pressButton } from '../support/controls';
 import { expect, test } from '../support/test';
 
 async function exportJson(page) {

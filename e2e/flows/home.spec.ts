@@ -1,7 +1,7 @@
 import { buildReadinessRecords } from '../../test/support/raceRecords';
 import { buildRunNumbers } from '../../test/support/seedAccount';
 import { openAppWith, setOffline } from '../support/app';
-import { openSheet } from '../support/numbers';
+import { openSheet } from '../support/controls';
 import { expect, test } from '../support/test';
 
 const SPRING_HALF_GOAL = { name: 'Spring Half', isGoal: true };

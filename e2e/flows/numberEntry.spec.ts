@@ -1,6 +1,7 @@
 import { buildRideNumbers } from '../../test/support/seedAccount';
 import { openAppWith, openTab } from '../support/app';
-import { editNumber, getField, openSheet, pressButton } from '../support/numbers';
+import { editNumber } from '../support/numbers';
+import { getField, openSheet, pressButton } from '../support/controls';
 import { expect, test } from '../support/test';
 
 const INPUT_METHODS = {

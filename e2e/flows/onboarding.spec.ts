@@ -1,6 +1,7 @@
 import { createEmail } from '../../test/support/seedAccount';
 import { getVisibleText, openRace, openTab, signIn } from '../support/app';
-import { fillWeeks, getField, getWeekFields, openHistory, pressButton } from '../support/numbers';
+import { fillWeeks, getWeekFields, openHistory } from '../support/numbers';
+import { getField, pressButton } from '../support/controls';
 import { expect, test } from '../support/test';
 
 async function expectStep(page, stepNumber) {

@@ -1,6 +1,7 @@
 import { getVisibleText, openAppWith, openRace, setOffline } from '../support/app';
 import { API_URL } from '../support/addresses';
-import { expireSeason, getButton, openPaywall, setBillingMode, TWO_RACES } from '../support/season';
+import { expireSeason, openPaywall, setBillingMode, TWO_RACES } from '../support/season';
+import { getButton } from '../support/controls';
 import { expect, test } from '../support/test';
 
 const SUBSCRIBE = 'Subscribe for £29.99 a year';

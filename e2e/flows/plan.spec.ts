@@ -1,6 +1,7 @@
 import { getDateInDays } from '../../test/support/seedAccount';
 import { getVisibleText, openApp, openAppWith, openRace, setOffline } from '../support/app';
-import { getButton, openPlan, PEAK_MARATHON, saveTarget, TWO_RACES } from '../support/season';
+import { openPlan, PEAK_MARATHON, saveTarget, TWO_RACES } from '../support/season';
+import { getButton } from '../support/controls';
 import { expect, test } from '../support/test';
 
 const FOCUS_10K = { name: 'Canal Flat 10K', role: 'focus' };

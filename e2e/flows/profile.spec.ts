@@ -1,14 +1,6 @@
 import { getVisibleText, openAppWith, openTab, setOffline } from '../support/app';
-import {
-  buildEntry,
-  buildWeekEntry,
-  editNumber,
-  fillWeeks,
-  getField,
-  getWeekFields,
-  openHistory,
-  pressButton,
-} from '../support/numbers';
+import { buildEntry, buildWeekEntry, editNumber, fillWeeks, getWeekFields, openHistory } from '../support/numbers';
+import { getButton, getField, pressButton } from '../support/controls';
 import { expect, test } from '../support/test';
 
 const GOAL_RACE = { name: 'Canal Flat 10K', isGoal: true };
@@ -16,10 +8,6 @@ const GOAL_RACE = { name: 'Canal Flat 10K', isGoal: true };
 async function openProfileWith(page, seed = {}) {
   await openAppWith(page, seed);
   await openTab(page, 'Profile');
-}
-
-function getButton(page, name) {
-  return page.getByRole('button', { name });
 }
 
 test('acceptance check 6: a pace of 1:10 blocks Save with a message', async ({ page }) => {

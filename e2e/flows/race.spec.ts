@@ -1,6 +1,6 @@
 import { buildRideNumbers } from '../../test/support/seedAccount';
-import { pressButton, pressSheetButton } from '../support/account';
 import { getVisibleText, openAppWith, openRace, setOffline } from '../support/app';
+import { pressButton, pressSheetButton } from '../support/controls';
 import { expect, test } from '../support/test';
 
 test('acceptance check 2: a flat 10 km at 5:00 pace is predicted at 49:27, ±3%, limited by distance', async ({

@@ -4,15 +4,14 @@ import { createEmail } from '../../test/support/seedAccount';
 import {
   crashApp,
   openSettings,
-  pressButton,
-  pressSheetButton,
   readSharedFile,
-  refuseRequests,
   setStorageFull,
   truncateStoredNumbers,
   writeStoredValue,
 } from '../support/account';
 import { openAppWith, openTab, setOffline, signIn } from '../support/app';
+import { pressButton, pressSheetButton } from '../support/controls';
+import { failRequests } from '../support/network';
 import { expect, test } from '../support/test';
 
 async function countNumbers(page) {
@@ -29,7 +28,7 @@ async function openWithTruncatedNumbers(page) {
 }
 
 test('a failed restore opens Home once a retry succeeds', async ({ page }) => {
-  const acceptRequests = await refuseRequests(page, '/sync', 503, 'service_unavailable');
+  const acceptRequests = await failRequests(page, '/sync', 503, 'service_unavailable');
   await signIn(page, createEmail('runner'));
   await pressButton(page, 'Try again');
   await acceptRequests();
@@ -38,7 +37,7 @@ test('a failed restore opens Home once a retry succeeds', async ({ page }) => {
 });
 
 test('a failed restore can be left by signing out', async ({ page }) => {
-  await refuseRequests(page, '/sync', 503, 'service_unavailable');
+  await failRequests(page, '/sync', 503, 'service_unavailable');
   await signIn(page, createEmail('runner'));
   await pressButton(page, 'Sign out');
 

@@ -3,8 +3,9 @@ import type { Page } from '@playwright/test';
 import { buildTrackedRaceRecord, buildUnloggedRaceRecords } from '../../test/support/raceRecords';
 import type { AccountSeed } from '../../test/support/seedAccount';
 import { getVisibleText, openApp, openAppWith, openTab, setOffline } from '../support/app';
-import { editNumber, openSheet } from '../support/numbers';
+import { editNumber } from '../support/numbers';
 import { fillResult, logResult, openResultSheet, showCompletedRaces } from '../support/results';
+import { openSheet } from '../support/controls';
 import { expect, test } from '../support/test';
 
 /** Opens the Races tab with a 10 km race whose range was 48:00–52:00 and which has no result. */

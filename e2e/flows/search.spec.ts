@@ -1,8 +1,14 @@
 import { getDateInDays } from '../../test/support/seedAccount';
-import { pressButton, pressSheetButton } from '../support/account';
 import { openAppWith, openTab, setOffline } from '../support/app';
 import { failRequests } from '../support/network';
-import { changeSearchResponses, getRaceRows, readRaceRows, SEARCH_URL_PATTERN } from '../support/search';
+import {
+  changeSearchResponses,
+  getRaceRows,
+  readRaceRows,
+  SEARCH_PATH_PATTERN,
+  SEARCH_URL_PATTERN,
+} from '../support/search';
+import { pressButton, pressSheetButton } from '../support/controls';
 import { expect, test } from '../support/test';
 
 const NO_HOME = { homeLat: undefined, homeLon: undefined, homeCity: undefined };
@@ -166,7 +172,7 @@ test('keeps the last results through an offline cold start', async ({ page }) =>
 
 test('searches again on retry after a server error', async ({ page }) => {
   await openAppWith(page);
-  await failRequests(page, SEARCH_URL_PATTERN);
+  await failRequests(page, SEARCH_PATH_PATTERN);
   await openTab(page, 'Search');
   await expect(page.getByText('Search isn’t working')).toBeVisible();
   await page.unroute(SEARCH_URL_PATTERN);

@@ -1,15 +1,12 @@
-import { openSettings, pressButton, pressSheetButton } from '../support/account';
+import { openSettings } from '../support/account';
 import { openAppWith } from '../support/app';
+import { getButton, pressButton, pressSheetButton } from '../support/controls';
 import { expect, test } from '../support/test';
 
 test.beforeEach(async ({ page }) => {
   await openAppWith(page);
   await openSettings(page);
 });
-
-function getButton(page, name) {
-  return page.getByRole('button', { name });
-}
 
 async function typeCity(page, text) {
   await pressButton(page, 'Home, Manchester');

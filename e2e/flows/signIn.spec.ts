@@ -1,7 +1,9 @@
 import { createEmail, seedAccount } from '../../test/support/seedAccount';
-import { enterCode, openEmailScreen, pressButton, refuseRequests, submitEmail } from '../support/account';
+import { enterCode, openEmailScreen, submitEmail } from '../support/account';
 import { API_URL } from '../support/addresses';
 import { setOffline } from '../support/app';
+import { pressButton } from '../support/controls';
+import { failRequests } from '../support/network';
 import { expect, test } from '../support/test';
 
 /** Opens the code screen for an athlete who has finished onboarding. */
@@ -61,7 +63,7 @@ test.describe('the email screen', () => {
     [500, 'internal_error', 'Something went wrong on our side'],
   ]) {
     test(`explains the error ${code}`, async ({ page }) => {
-      await refuseRequests(page, '/auth/code', status, code);
+      await failRequests(page, '/auth/code', status, code);
       await openEmailScreen(page);
       await submitEmail(page, createEmail());
 
@@ -126,7 +128,7 @@ test.describe('the code screen', () => {
 
   test('explains an expired code', async ({ page }) => {
     await openCodeScreen(page);
-    await refuseRequests(page, '/auth/verify', 400, 'code_expired');
+    await failRequests(page, '/auth/verify', 400, 'code_expired');
     await enterCode(page, '000000');
 
     await expect(page.getByRole('alert')).toContainText('That code has expired');

@@ -1,7 +1,8 @@
 import { buildRideNumbers } from '../../test/support/seedAccount';
 import { getVisibleText, openAppWith, openRace } from '../support/app';
 import { logResult } from '../support/results';
-import { getButton, saveTarget } from '../support/season';
+import { saveTarget } from '../support/season';
+import { getButton } from '../support/controls';
 import { expect, test } from '../support/test';
 
 async function openTarget(page, race, seed = {}) {

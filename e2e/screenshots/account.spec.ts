@@ -1,7 +1,8 @@
 import { createEmail } from '../../test/support/seedAccount';
-import { openSettings, pressButton, pressSheetButton } from '../support/account';
+import { openSettings } from '../support/account';
 import { openApp, openAppWith, openTab, setOffline } from '../support/app';
 import { captureScreen } from '../support/captureScreen';
+import { pressButton, pressSheetButton } from '../support/controls';
 import { expect, test } from '../support/test';
 
 test('Settings and credits', async ({ page }) => {

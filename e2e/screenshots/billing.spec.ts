@@ -1,6 +1,7 @@
 import { getVisibleText, openAppWith, openRace, openTab, setOffline } from '../support/app';
 import { captureScreen } from '../support/captureScreen';
-import { expireSeason, getButton, openPaywall, setBillingMode, THREE_RACES, TWO_RACES } from '../support/season';
+import { expireSeason, openPaywall, setBillingMode, THREE_RACES, TWO_RACES } from '../support/season';
+import { getButton } from '../support/controls';
 import { expect, test } from '../support/test';
 
 test('paywall at the race limit', async ({ page }) => {

@@ -1,5 +1,4 @@
 import { createEmail } from '../../test/support/seedAccount';
-import { API_URL } from '../support/addresses';
 import { openApp, openTab, setOffline } from '../support/app';
 import { captureScreen } from '../support/captureScreen';
 import { getMessageField, openChatWith, sendMessage, submitMessage } from '../support/chat';
@@ -48,7 +47,7 @@ test('chat composer states', async ({ page }) => {
   await captureScreen(page, 'chat-offline');
 
   await setOffline(page, false);
-  await holdRequests(page, `${API_URL}/chat`);
+  await holdRequests(page, '/chat');
   await submitMessage(page, 'add the Great North Run');
   await captureScreen(page, 'chat-waiting');
 });

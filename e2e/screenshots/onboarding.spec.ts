@@ -1,7 +1,8 @@
 import { createEmail } from '../../test/support/seedAccount';
 import { signIn } from '../support/app';
 import { captureScreen } from '../support/captureScreen';
-import { fillWeeks, getField, pressButton } from '../support/numbers';
+import { fillWeeks } from '../support/numbers';
+import { getField, pressButton } from '../support/controls';
 import { expect, test } from '../support/test';
 
 test('onboarding of a runner', async ({ page }) => {

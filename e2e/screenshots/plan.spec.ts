@@ -1,7 +1,8 @@
 import { buildRideNumbers, getDateInDays } from '../../test/support/seedAccount';
 import { openAppWith } from '../support/app';
 import { captureScreen } from '../support/captureScreen';
-import { getButton, PEAK_MARATHON, saveTarget, THREE_RACES, TWO_RACES } from '../support/season';
+import { PEAK_MARATHON, saveTarget, THREE_RACES, TWO_RACES } from '../support/season';
+import { getButton } from '../support/controls';
 import { expect, test } from '../support/test';
 
 const LONG_NAME =

@@ -1,7 +1,8 @@
 import { createEmail } from '../../test/support/seedAccount';
 import { openApp, openAppWith, openTab } from '../support/app';
 import { captureScreen } from '../support/captureScreen';
-import { buildEntry, buildWeekEntry, editNumber, getField, openHistory, pressButton } from '../support/numbers';
+import { buildEntry, buildWeekEntry, editNumber, openHistory } from '../support/numbers';
+import { getField, pressButton } from '../support/controls';
 import { test } from '../support/test';
 
 test('Profile of a runner', async ({ page }) => {

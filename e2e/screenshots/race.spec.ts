@@ -1,5 +1,4 @@
 import { buildRideNumbers, buildRunNumbers, createEmail } from '../../test/support/seedAccount';
-import { API_URL } from '../support/addresses';
 import { openApp, openAppWith, openRace, setOffline } from '../support/app';
 import { captureScreen } from '../support/captureScreen';
 import { holdRequests } from '../support/network';
@@ -47,7 +46,7 @@ test('unavailable', async ({ page }) => {
   await expect(page.getByText('We can’t find this race')).toBeVisible();
   await captureScreen(page, 'race-not-found');
 
-  await holdRequests(page, `${API_URL}/races/unknown`);
+  await holdRequests(page, '/races/unknown');
   await page.reload();
   await expect(page.getByRole('progressbar')).toBeVisible();
   await captureScreen(page, 'race-loading');

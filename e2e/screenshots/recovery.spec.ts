@@ -1,15 +1,16 @@
 import { test as testWithErrors } from '@playwright/test';
 
 import { createEmail } from '../../test/support/seedAccount';
-import { crashApp, openSettings, pressButton, setStorageFull, truncateStoredNumbers } from '../support/account';
+import { crashApp, openSettings, setStorageFull, truncateStoredNumbers } from '../support/account';
 import { API_URL } from '../support/addresses';
 import { openAppWith, signIn } from '../support/app';
 import { captureScreen } from '../support/captureScreen';
 import { holdRequests } from '../support/network';
+import { pressButton } from '../support/controls';
 import { expect, test } from '../support/test';
 
 test('restoring an account', async ({ page }) => {
-  await holdRequests(page, `${API_URL}/sync`);
+  await holdRequests(page, '/sync');
   await signIn(page, createEmail('runner'));
   await expect(page.getByRole('heading', { name: 'Fetching your season' })).toBeVisible();
   await captureScreen(page, 'restoring');

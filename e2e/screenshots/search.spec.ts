@@ -2,7 +2,7 @@ import { createEmail } from '../../test/support/seedAccount';
 import { openApp, openAppWith, openTab, setOffline } from '../support/app';
 import { captureScreen } from '../support/captureScreen';
 import { failRequests, holdRequests } from '../support/network';
-import { changeSearchResponses, getRaceRows, SEARCH_URL_PATTERN } from '../support/search';
+import { changeSearchResponses, getRaceRows, SEARCH_PATH_PATTERN } from '../support/search';
 import { expect, test } from '../support/test';
 
 test('results and filters', async ({ page }) => {
@@ -49,7 +49,7 @@ test('no numbers and no home', async ({ page }) => {
 
 test('error and truncated', async ({ page }) => {
   await openAppWith(page);
-  await failRequests(page, SEARCH_URL_PATTERN);
+  await failRequests(page, SEARCH_PATH_PATTERN);
   await openTab(page, 'Search');
   await expect(page.getByText('Search isn’t working')).toBeVisible();
   await captureScreen(page, 'search-error');
@@ -62,7 +62,7 @@ test('error and truncated', async ({ page }) => {
 
 test('loading', async ({ page }) => {
   await openAppWith(page);
-  await holdRequests(page, SEARCH_URL_PATTERN);
+  await holdRequests(page, SEARCH_PATH_PATTERN);
   await openTab(page, 'Search');
   await captureScreen(page, 'search-loading');
 });

@@ -1,6 +1,8 @@
 import { createEmail } from '../../test/support/seedAccount';
-import { enterCode, openEmailScreen, pressButton, refuseRequests, submitEmail } from '../support/account';
+import { enterCode, openEmailScreen, submitEmail } from '../support/account';
 import { captureScreen } from '../support/captureScreen';
+import { pressButton } from '../support/controls';
+import { failRequests } from '../support/network';
 import { expect, test } from '../support/test';
 
 test('Welcome', async ({ page }) => {
@@ -17,7 +19,7 @@ test('email and code', async ({ page }) => {
   await captureScreen(page, 'sign-in-invalid');
 
   const email = createEmail();
-  const acceptRequests = await refuseRequests(page, '/auth/code', 503, 'mail_unavailable');
+  const acceptRequests = await failRequests(page, '/auth/code', 503, 'mail_unavailable');
   await submitEmail(page, email);
   await expect(page.getByText('We couldn’t send the email')).toBeVisible();
   await captureScreen(page, 'sign-in-mail-down');
@@ -27,7 +29,7 @@ test('email and code', async ({ page }) => {
   await enterCode(page, '482');
   await captureScreen(page, 'code');
 
-  await refuseRequests(page, '/auth/verify', 400, 'code_expired');
+  await failRequests(page, '/auth/verify', 400, 'code_expired');
   await enterCode(page, '482913');
   await expect(page.getByText('That code has expired')).toBeVisible();
   await captureScreen(page, 'code-expired');

@@ -4,14 +4,7 @@ import type { Page } from '@playwright/test';
 import { API_URL } from './addresses';
 import { openTab } from './app';
 import { failRequests } from './network';
-
-export async function pressButton(page: Page, name: string | RegExp) {
-  await page.getByRole('button', { name, exact: true }).click();
-}
-
-export async function pressSheetButton(page: Page, name: string | RegExp) {
-  await page.getByRole('dialog').getByRole('button', { name, exact: true }).click();
-}
+import { pressButton } from './controls';
 
 export async function openEmailScreen(page: Page) {
   await page.goto('/');
@@ -30,12 +23,6 @@ export async function enterCode(page: Page, code: string) {
 export async function openSettings(page: Page) {
   await openTab(page, 'Profile');
   await pressButton(page, 'Settings');
-}
-
-/** Answers requests for `path` with an API error until the returned function is called. */
-export async function refuseRequests(page: Page, path: string, status: number, code: string) {
-  await failRequests(page, API_URL + path, status, code);
-  return () => page.unroute(API_URL + path);
 }
 
 /** Presses a button and returns the file that the app offers to the share sheet, which is a download in the preview. */

@@ -1,14 +1,16 @@
 import type { Page } from '@playwright/test';
 
-/** Answers matching requests with an error of the API's shape. */
-export async function failRequests(page: Page, urlPattern: string, status = 500, code = 'internal_error') {
-  const headers = { 'access-control-allow-origin': '*' };
-  await page.route(urlPattern, (route) => route.fulfill({ status, headers, json: { code, message: code } }));
+import { API_URL } from './addresses';
+
+/** Answers requests for `pathPattern` with an API error until the returned function is called. */
+export async function failRequests(page: Page, pathPattern: string, status = 500, code = 'internal_error') {
+  await page.route(API_URL + pathPattern, (route) => route.fulfill({ status, json: { code, message: code } }));
+  return () => page.unroute(API_URL + pathPattern);
 }
 
 /** Leaves matching requests unanswered and turns off the app's timeout, so that a loading state stays. */
-export async function holdRequests(page: Page, urlPattern: string) {
-  await page.route(urlPattern, () => undefined);
+export async function holdRequests(page: Page, pathPattern: string) {
+  await page.route(API_URL + pathPattern, () => undefined);
   await page.addInitScript(ignoreRequestTimeouts);
   await page.evaluate(ignoreRequestTimeouts);
 }

@@ -1,9 +1,7 @@
-import { expect, type Page } from '@playwright/test';
+import type { Page } from '@playwright/test';
 import { format, startOfISOWeek, subDays, subWeeks } from 'date-fns';
 
-export function getField(page: Page, name: string | RegExp) {
-  return page.getByRole('textbox', { name, exact: true });
-}
+import { getField, openSheet } from './controls';
 
 /** The weekly distance fields, newest first. Each is named by its dates. */
 export function getWeekFields(page: Page) {
@@ -12,16 +10,6 @@ export function getWeekFields(page: Page) {
 
 export async function fillWeeks(page: Page, texts: string[]) {
   for (const [index, text] of texts.entries()) await getWeekFields(page).nth(index).fill(text);
-}
-
-export async function pressButton(page: Page, name: string | RegExp) {
-  await page.getByRole('button', { name, exact: true }).click();
-}
-
-/** In a browser a sheet takes focus once the page is idle, which would interrupt typing that started before. */
-export async function openSheet(page: Page, buttonName: string | RegExp) {
-  await page.getByRole('button', { name: buttonName }).click();
-  await expect(page.getByRole('button', { name: 'Close' })).toBeFocused();
 }
 
 /** Opens the sheet of a number on Profile. */

@@ -1,7 +1,7 @@
 import type { Page } from '@playwright/test';
 
 import { openTab } from './app';
-import { openSheet } from './numbers';
+import { openSheet } from './controls';
 
 export async function showCompletedRaces(page: Page) {
   await openTab(page, 'Races');

@@ -2,7 +2,8 @@ import type { Page } from '@playwright/test';
 
 import { API_URL } from './addresses';
 
-export const SEARCH_URL_PATTERN = `${API_URL}/races/search?**`;
+export const SEARCH_PATH_PATTERN = '/races/search?**';
+export const SEARCH_URL_PATTERN = API_URL + SEARCH_PATH_PATTERN;
 
 export function getRaceRows(page: Page) {
   return page.getByRole('button', { name: / of gain, / });
@@ -20,7 +21,6 @@ export function readRaceRows(page: Page) {
 /** Answers searches with the server's response as changed by `change`. */
 export async function changeSearchResponses(page: Page, change) {
   await page.route(SEARCH_URL_PATTERN, async (route) => {
-    if (route.request().method() !== 'GET') return route.continue();
     const response = await route.fetch();
     await route.fulfill({ response, json: await change(await response.json(), new URL(route.request().url())) });
   });

@@ -2,15 +2,11 @@ import { expect, type Page } from '@playwright/test';
 
 import { getDateInDays } from '../../test/support/seedAccount';
 import { openTab } from './app';
-import { openSheet } from './numbers';
+import { getButton, openSheet } from './controls';
 
 export const PEAK_MARATHON = { name: 'Autumn Peak Marathon', role: 'peak', dateOverride: getDateInDays(60) } as const;
 export const TWO_RACES = [{ name: 'Canal Flat 10K' }, { name: 'Spring Half', isGoal: true }];
 export const THREE_RACES = [...TWO_RACES, { name: 'Valley Skyline Trail Half' }];
-
-export function getButton(page: Page, name: string | RegExp) {
-  return page.getByRole('button', { name });
-}
 
 export async function setBillingMode(page: Page, mode: string) {
   await page.evaluate((billingMode) => Object.assign(window.startworthyDev, { billingMode }), mode);

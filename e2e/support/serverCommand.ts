@@ -1,12 +1,10 @@
 import { execFile } from 'node:child_process';
 import { promisify } from 'node:util';
 
-import { getDevDatabaseUrl, replaceDatabaseName } from '../../server/dev/localDatabase';
-import { API_PORT } from './addresses';
+import { DATABASE_URL } from './addresses';
 
 /** Runs a script of the server on the database of the test server, and returns its output. */
 export async function runServerCommand(script: string, ...args: string[]) {
-  const DATABASE_URL = replaceDatabaseName(getDevDatabaseUrl(), `startworthy_e2e_${API_PORT}_test`);
   const { stdout } = await promisify(execFile)('npm', ['run', script, '--prefix', 'server', '--', ...args], {
     env: { ...process.env, DATABASE_URL },
   });
