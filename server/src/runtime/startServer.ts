@@ -9,6 +9,8 @@ import type { Dependencies } from '../Dependencies.js';
 import { startPeriodicJob } from './startPeriodicJob.js';
 
 const SHUTDOWN_TIMEOUT_MS = 15_000;
+// Above the 60 s for which proxies reuse an idle connection. Node's 5 s would close it under a new request.
+const KEEP_ALIVE_TIMEOUT_MS = 75_000;
 
 /**
  * Serves `app` and runs the periodic jobs on `jobDatabase`, a pool with a long query timeout. On SIGINT or SIGTERM,
@@ -21,7 +23,7 @@ export async function startServer(
   jobDatabase: Database,
 ): Promise<number> {
   const { database, logger } = dependencies;
-  const server = createServer(app).listen(port);
+  const server = createServer({ keepAliveTimeout: KEEP_ALIVE_TIMEOUT_MS }, app).listen(port);
   await once(server, 'listening');
 
   const jobDependencies = { ...dependencies, database: jobDatabase };

@@ -13,7 +13,7 @@ const ENDPOINTS = Object.entries(apiEndpoints).map(([name, endpoint]) => ({
   example: EXAMPLE_REQUESTS[name],
 }));
 
-const HOSTILE_VALUES = [
+const INVALID_VALUES = [
   null,
   true,
   [],
@@ -35,11 +35,11 @@ const HOSTILE_VALUES = [
   '+05:30',
 ];
 
-/** Copies of `value` in which one nested value is replaced by a hostile one. */
+/** Copies of `value` in which one nested value is replaced by an invalid one. */
 function listMutations(value) {
   if (typeof value !== 'object') return [];
   return Object.entries(value).flatMap(([key, child]) =>
-    [...HOSTILE_VALUES, ...listMutations(child)].map((replacement) =>
+    [...INVALID_VALUES, ...listMutations(child)].map((replacement) =>
       Object.assign(Array.isArray(value) ? [] : {}, value, { [key]: replacement }),
     ),
   );
@@ -75,7 +75,7 @@ describe.each(ENDPOINTS)('$name', ({ endpoint, example }) => {
   }
 
   if (endpoint.params || endpoint.query || endpoint.body) {
-    it('answers no hostile value with a server error', async () => {
+    it('answers no invalid value with a server error', async () => {
       await insertRaces(server.database, [{ id: 'r_102', name: 'Confidential Half', lat: 53.4871, lon: -2.2374 }]);
       const { request } = await server.signIn();
       const failingMutations = [];

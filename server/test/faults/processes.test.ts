@@ -64,6 +64,12 @@ describe('production process', () => {
     expect(search.headers).not.toHaveProperty('access-control-allow-origin');
   });
 
+  it('keeps an idle connection open for longer than a proxy reuses it', async () => {
+    const { url } = await startProductionServer({ DATABASE_URL: server.databaseUrl });
+
+    expect((await fetch(`${url}/health`)).headers.get('keep-alive')).toBe('timeout=75');
+  });
+
   it('finishes a request in progress on SIGTERM, then exits with status 0', async () => {
     const { production, lock, outcome } = await startBlockedSync(buildNumberRecords(3));
 
