@@ -15,6 +15,8 @@ export function changeCatalog<Result>(
   return runTransaction(database, async (transaction) => {
     await transaction.execute(sql`SELECT pg_advisory_xact_lock(hashtext('startworthy:catalog'))`);
     const result = await change(transaction);
+    // Every text search would otherwise scan the new index entries one by one until the next vacuum.
+    await transaction.execute(sql`SELECT gin_clean_pending_list('races_search_text_index')`);
     await matchAlerts(transaction, now);
     return result;
   });

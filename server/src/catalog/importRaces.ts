@@ -1,3 +1,4 @@
+import { Readable } from 'node:stream';
 import { sql } from 'drizzle-orm';
 
 import { releaseAllHeldMatches } from '../alerts/releaseHeldMatches.js';
@@ -69,7 +70,9 @@ async function saveBatch(transaction: Queryable, batch: CatalogRace[], summary: 
 
 async function saveBatches(transaction: Queryable, catalogRaces: CatalogRaces): Promise<ImportSummary> {
   const summary = { addedCount: 0, changedCount: 0, unchangedCount: 0 };
-  for await (const batch of splitIntoBatches(catalogRaces)) await saveBatch(transaction, batch, summary);
+  // The stream parses the next batch while PostgreSQL writes the current one.
+  const batches: AsyncIterable<CatalogRace[]> = Readable.from(splitIntoBatches(catalogRaces), { highWaterMark: 1 });
+  for await (const batch of batches) await saveBatch(transaction, batch, summary);
   return summary;
 }
 

@@ -16,7 +16,7 @@ const BYTES_PER_MB = 1_000_000;
 const MAX_FILE_MB = 40;
 const MAX_RECEIVED_LENGTH = 80;
 
-export interface CatalogFile {
+interface CatalogFile {
   /** Streams the valid races. If any row is invalid, it throws a CatalogFileError after the last row. */
   races: AsyncIterable<CatalogRace>;
   ignoredColumns: CatalogSource['ignoredColumns'];

@@ -7,7 +7,7 @@ const APOSTROPHE_PATTERN = /['’‘ʼ`´]/g;
 // "%" and "_" count as word characters so that a search for them finds only names that contain them.
 const TOKEN_PATTERN = /\d+\.\d+(?:k|mi)\b|[\p{L}\p{M}\p{N}%_]+/gu;
 // Shorter tokens and tokens with digits are too similar to unrelated ones ("10k", "100k").
-const FUZZY_TOKEN_PATTERN = /^[\p{L}\p{M}]{4,}$/u;
+const FUZZY_TOKEN_PATTERN = /^[\p{L}\p{M}]{4,30}$/u;
 const DISTANCE_TOKEN_PATTERN = /^(\d+(?:\.\d+)?)(k|mi)$/;
 const YEAR_TOKEN_PATTERN = /^20\d\d$/;
 const STOP_WORDS = new Set(['the', 'in', 'near', 'of', 'and', 'races']);
@@ -31,7 +31,7 @@ export function splitIntoTokens(text: string): string[] {
       .replace(/(?<=\d) ?(mi|mile[sr]?)\b/g, 'mi')
       .match(TOKEN_PATTERN) ?? [];
   const keywords = tokens.filter((token) => !STOP_WORDS.has(token));
-  return keywords.length > 0 ? keywords : tokens;
+  return [...new Set(keywords.length > 0 ? keywords : tokens)];
 }
 
 function buildSubstringCondition(token: string): SQL {
