@@ -3,7 +3,7 @@ import { writeFileSync } from 'node:fs';
 import { createRequire } from 'node:module';
 
 import { normalizeName } from '../src/lib/cities/normalizeName';
-import { roundCoordinates } from '../src/lib/search/searchFilters';
+import { roundCoordinates } from '../src/lib/search/coordinates';
 import { CITY_NAME_GROUPS, COUNTRY_ALIASES } from './cityAliases';
 
 const MIN_POPULATION = 15_000;

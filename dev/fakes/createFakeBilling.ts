@@ -13,7 +13,7 @@ const OFFER: Offer = { priceText: '£29.99', billingPeriod: 'year' };
 const purchaseSchema = z.object({ receipt: z.string(), sessionToken: z.string().nullable() });
 type Purchase = z.infer<typeof purchaseSchema>;
 
-export interface FakeBilling extends Billing {
+interface FakeBilling extends Billing {
   /** Stores a valid receipt, as the store does when it approves a pending purchase or renews. */
   approvePurchase(): Promise<void>;
   /** Stores a receipt whose expiry has passed. */

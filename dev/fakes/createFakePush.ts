@@ -1,7 +1,7 @@
 import type { Push, PushMessage } from '../../src/services/push';
 import type { FakeSettings } from '../fakeSettings';
 
-export interface FakePush extends Push {
+interface FakePush extends Push {
   deliverMessage(message: PushMessage): void;
 }
 

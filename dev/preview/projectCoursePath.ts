@@ -1,4 +1,4 @@
-import type { Coordinates } from '../../src/services/device';
+import type { Coordinates } from '../../src/api/schema.generated';
 import { getCourseRegion } from '../../src/services/production/getCourseRegion';
 
 /** Projects `path` (equirectangular, north up) into `width` × `height` pixels, framed as on the phone's map. */

@@ -1,3 +1,4 @@
+import type { SearchParameters } from '../lib/search/searchFilters';
 import { sendPublicRequest, sendRequest } from './client';
 import type {
   Alert,
@@ -9,7 +10,6 @@ import type {
   DisputeListResponse,
   DisputeRequest,
   Entitlement,
-  paths,
   RaceBatchResponse,
   RaceDetail,
   SearchResponse,
@@ -18,8 +18,6 @@ import type {
   SyncResponse,
   UpdateAlertRequest,
 } from './schema.generated';
-
-export type SearchParameters = NonNullable<paths['/races/search']['get']['parameters']['query']>;
 
 function getTimeZone(): string {
   return Intl.DateTimeFormat().resolvedOptions().timeZone;

@@ -3,7 +3,7 @@ import { unsentChangeStore } from '../store/accountData';
 import { syncActivityStore, syncStateStore } from '../store/syncStateStore';
 import { useStoreSelection, useStoreValue } from './useStoreValue';
 
-export interface BackupStatus {
+interface BackupStatus {
   isSyncing: boolean;
   /** Whether the last finished attempt failed. It is retried automatically. */
   hasFailed: boolean;

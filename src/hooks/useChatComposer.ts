@@ -3,8 +3,7 @@ import { AccessibilityInfo } from 'react-native';
 
 import { postChatMessage } from '../api/endpoints';
 import { MAX_MESSAGE_LENGTH } from '../lib/chat/chatRows';
-import { getHomePoint } from '../lib/search/coordinates';
-import { roundCoordinates } from '../lib/search/searchFilters';
+import { getHomePoint, roundCoordinates } from '../lib/search/coordinates';
 import { addChatMessage } from '../store/chatStore';
 import { useAsyncAction } from './useAsyncAction';
 import { useAthlete } from './useAthlete';

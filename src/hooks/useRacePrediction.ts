@@ -4,7 +4,7 @@ import { useFitnessSummary } from './useFitness';
 import { useToday } from './useToday';
 import { useTrackedRace } from './useTrackedRaces';
 
-export interface RacePrediction {
+interface RacePrediction {
   /** Undefined while numbers are missing, and for a result that was logged without a prediction. */
   prediction: Prediction | undefined;
   /** The inputs of `prediction`. */

@@ -1,9 +1,10 @@
 import { useState } from 'react';
 
+import type { ResultInput } from '../lib/forms/resultForm';
 import { describeRangePosition } from '../lib/results/describeResult';
 import { type PaceSuggestion, suggestPace } from '../lib/results/paceSuggestion';
 import type { TrackedRaceView } from '../lib/tracking/trackedRaceView';
-import { deleteResult, type ResultInput, saveResult } from '../store/resultActions';
+import { deleteResult, saveResult } from '../store/resultActions';
 import { getTrackedRaceView } from '../store/trackingStore';
 import { showSuccess } from './feedback';
 import { useFitnessProfile } from './useFitness';

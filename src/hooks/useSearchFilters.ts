@@ -1,16 +1,10 @@
 import { useState } from 'react';
 
-import type { Coordinates, UnitSystem } from '../api/schema.generated';
+import type { SearchContext } from '../lib/search/activeFilters';
 import { getHomePoint } from '../lib/search/coordinates';
 import { changeSearchSport, type SearchFilters } from '../lib/search/searchFilters';
 import { useAthlete } from './useAthlete';
 import { useToday } from './useToday';
-
-export interface SearchContext {
-  home: Coordinates | undefined;
-  unitSystem: UnitSystem;
-  today: string;
-}
 
 export function useSearchContext(): SearchContext {
   const { homeLat, homeLon, unitSystem } = useAthlete();

@@ -1,7 +1,5 @@
-export interface Coordinates {
-  lat: number;
-  lon: number;
-}
+import type { Coordinates } from '../api/schema.generated';
+import type { ExportFile } from '../lib/export/exportFiles';
 
 export interface TokenStore {
   getToken(): Promise<string | null>;
@@ -35,15 +33,9 @@ export interface SpeechRecognizer {
   startDictation(listener: DictationListener): Promise<DictationStart>;
 }
 
-export interface SharedFile {
-  fileName: string;
-  mimeType: 'application/json' | 'text/csv';
-  contents: string;
-}
-
 export interface FileSharer {
   /** Offers `file` to the share sheet, and leaves no temporary file behind. */
-  shareFile(file: SharedFile): Promise<void>;
+  shareFile(file: ExportFile): Promise<void>;
 }
 
 export interface CourseMapProps {

@@ -10,7 +10,7 @@ import { deriveStore, hasSameJson, type ReadableStore } from './core/derivedStor
 import { isWithinDoubleTap } from './core/doubleTap';
 import { createSyncedCollection, ensureLaterThan } from './core/syncedCollection';
 
-export type FitnessValue = Omit<FitnessNumberData, 'enteredAt' | 'source'>;
+type FitnessValue = Omit<FitnessNumberData, 'enteredAt' | 'source'>;
 
 export const fitnessNumberCollection = createSyncedCollection('fitnessNumber', fitnessNumberSchema);
 

@@ -1,10 +1,8 @@
-import type { ResultData } from '../api/schema.generated';
+import type { ResultInput } from '../lib/forms/resultForm';
 import { judgeResult } from '../lib/results/judgeResult';
 import { commitTrackedRace } from './commitTrackedRace';
 import { recordPredictions } from './recordPredictions';
 import { getTrackedRaceView, resultCollection, trackedRaceCollection } from './trackingStore';
-
-export type ResultInput = Pick<ResultData, 'didFinish' | 'finishSec' | 'effort' | 'note'>;
 
 /** Logs or edits the result of a race. Returns false, and saves nothing, before race day or for a dropped race. */
 export function saveResult(raceId: string, input: ResultInput): boolean {

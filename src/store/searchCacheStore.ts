@@ -1,13 +1,13 @@
 import type { z } from 'zod';
 
-import type { SearchParameters } from '../api/endpoints';
 import type { Race } from '../api/schema.generated';
+import type { SearchParameters } from '../lib/search/searchFilters';
 import { searchCacheSchema } from '../storage/cacheSchemas';
 import { createPersistedValue } from './core/persistedValue';
 
 const MAX_CACHED_RACE_COUNT = 100;
 
-export type SearchCache = z.infer<typeof searchCacheSchema>;
+type SearchCache = z.infer<typeof searchCacheSchema>;
 
 export const searchCacheStore = createPersistedValue<SearchCache | undefined>({
   name: 'searchCache',

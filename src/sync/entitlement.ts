@@ -7,7 +7,7 @@ import { sessionStore } from '../store/sessionStore';
 import { getRuntimeServices, reportUnexpectedError } from './runtimeServices';
 
 /** `accepted` does not imply Season: the receipt can be an expired one. `queued`: sync will resend it. */
-export type ReceiptStatus = 'accepted' | 'rejected' | 'queued';
+type ReceiptStatus = 'accepted' | 'rejected' | 'queued';
 
 let acceptedReceiptCount = 0;
 

@@ -16,8 +16,7 @@ import { ScreenHeader } from '../../components/ui/ScreenHeader';
 import { useHomeSummary } from '../../hooks/useHomeSummary';
 import { useToday } from '../../hooks/useToday';
 import { formatLongDate } from '../../lib/dates/formatDate';
-import { isUpcoming } from '../../lib/tracking/featuredRace';
-import type { TrackedRaceView } from '../../lib/tracking/trackedRaceView';
+import { isUpcoming, type TrackedRaceView } from '../../lib/tracking/trackedRaceView';
 
 export default function HomeRoute(): ReactElement {
   const today = useToday();

@@ -3,11 +3,11 @@ import { type ReactElement, useDeferredValue, useRef, useState } from 'react';
 import type { TextInput } from 'react-native';
 import { YStack } from 'tamagui';
 
-import type { AthleteData } from '../../api/schema.generated';
+import type { AthleteData, Coordinates } from '../../api/schema.generated';
 import { findNearestCity } from '../../lib/cities/findNearestCity';
-import { searchCities } from '../../lib/cities/searchCities';
-import type { Coordinates, LocationOutcome } from '../../services/device';
+import { MIN_CITY_NAME_LENGTH, searchCities } from '../../lib/cities/searchCities';
 import { useServices } from '../../services/ServicesContext';
+import type { LocationOutcome } from '../../services/device';
 import { Banner } from '../ui/Banner';
 import { BottomSheet } from '../ui/BottomSheet';
 import { IconTile } from '../ui/IconTile';
@@ -21,7 +21,6 @@ export type Home = Pick<AthleteData, 'homeLat' | 'homeLon' | 'homeCity'>;
 
 export const NO_HOME: Home = { homeLat: undefined, homeLon: undefined, homeCity: undefined };
 
-const MIN_QUERY_LENGTH = 2;
 const MAX_QUERY_LENGTH = 100;
 const MAX_CITY_COUNT = 5;
 /** Room for the longest list, so that the field stays in place while the matches change. */
@@ -57,7 +56,7 @@ function HomeForm({ currentCity, onChoose }: { currentCity?: string; onChoose: (
   const inputRef = useRef<TextInput>(null);
   const [text, setText] = useState('');
   const query = useDeferredValue(text.trim());
-  const isSearching = query.length >= MIN_QUERY_LENGTH;
+  const isSearching = query.length >= MIN_CITY_NAME_LENGTH;
   const cities = isSearching ? searchCities(query, MAX_CITY_COUNT) : [];
   const location = useMutation({
     mutationFn: () => locationService.getCurrentLocation(),

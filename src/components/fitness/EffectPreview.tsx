@@ -1,8 +1,9 @@
 import type { ReactElement } from 'react';
 import { XStack, YStack } from 'tamagui';
 
+import { describeEffect } from '../../lib/prediction/describeEffect';
 import type { Prediction } from '../../lib/prediction/predictRace';
-import { formatDuration, formatDurationRange } from '../../lib/units/duration';
+import { formatDurationRange } from '../../lib/units/duration';
 import { SummaryCard } from '../ui/Card';
 import { Divider } from '../ui/Divider';
 import { Text } from '../ui/Text';
@@ -13,21 +14,6 @@ interface EffectPreviewProps {
   before: Prediction | undefined;
   /** Undefined until the form holds a valid change that gives a prediction. */
   after: Prediction | undefined;
-}
-
-function describeEffect(before: Prediction | undefined, after: Prediction | undefined): string {
-  if (!after) return 'See the effect as you type';
-  if (!before) return 'This gives you a prediction';
-
-  const changeSec = after.midSec - before.midSec;
-  const changePoints = after.readiness - before.readiness;
-  if (changeSec === 0 && changePoints === 0) return 'No change so far';
-
-  const time =
-    changeSec === 0 ? 'Same time' : `${formatDuration(Math.abs(changeSec))} ${changeSec < 0 ? 'faster' : 'slower'}`;
-  const readiness =
-    changePoints === 0 ? 'same readiness' : `readiness ${changePoints > 0 ? 'up' : 'down'} ${Math.abs(changePoints)}`;
-  return `${time}, ${readiness}`;
 }
 
 function PredictionLine({ prediction, isAfter = false }: { prediction?: Prediction; isAfter?: boolean }): ReactElement {

@@ -3,7 +3,7 @@ import Svg, { Circle, G, Path } from 'react-native-svg';
 import { XStack, YStack } from 'tamagui';
 
 import type { Sport } from '../../api/schema.generated';
-import { SPORT_LABELS } from '../../lib/fitness/numberLabels';
+import { SPORT_LABELS, SPORTS } from '../../lib/fitness/numberLabels';
 import { usePalette } from '../../theme/usePalette';
 import { Card, SummaryCard } from '../ui/Card';
 import { Icon } from '../ui/Icon';
@@ -39,7 +39,7 @@ function SportFigure({ sport }: { sport: Sport }): ReactElement {
 export function SportChoice({ value, onChange }: { value: Sport; onChange: (sport: Sport) => void }): ReactElement {
   return (
     <XStack role="radiogroup" aria-label="Sport" gap="md">
-      {(['run', 'ride'] as const).map((sport) => {
+      {SPORTS.map((sport) => {
         const isSelected = sport === value;
         const Frame = isSelected ? SummaryCard : Card;
         return (

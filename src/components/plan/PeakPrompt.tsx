@@ -3,9 +3,9 @@ import type { ReactElement } from 'react';
 import { YStack } from 'tamagui';
 
 import { runTrackingAction } from '../../hooks/runTrackingAction';
-import { useToday } from '../../hooks/useToday';
 import { useTrackedRaces } from '../../hooks/useTrackedRaces';
-import { findRoleView, listRoleCandidates } from '../../lib/plan/seasonSchedule';
+import { findRoleView } from '../../lib/plan/seasonSchedule';
+import { isUpcoming } from '../../lib/tracking/trackedRaceView';
 import { setRaceRole } from '../../store/trackingActions';
 import { Divider } from '../ui/Divider';
 import { EmptyState } from '../ui/EmptyState';
@@ -14,9 +14,8 @@ import { RaceChoiceRow } from './RaceChoiceRow';
 
 /** Asks for a peak race, or for a race to track when there is none to choose from. */
 export function PeakPrompt(): ReactElement {
-  const today = useToday();
   const views = useTrackedRaces();
-  const candidates = listRoleCandidates(views, today);
+  const candidates = views.filter(isUpcoming);
   const hasEarlierPeak = findRoleView(views, 'peak') !== undefined;
 
   if (candidates.length === 0) {

@@ -3,14 +3,16 @@ import { XStack, YStack } from 'tamagui';
 
 import { useToday } from '../../hooks/useToday';
 import { useActiveRaces } from '../../hooks/useTrackedRaces';
+import { toCalendarMonth } from '../../lib/dates/calendarDate';
 import { isRaceDay, SCHEDULE_ENTRY_LABELS } from '../../lib/plan/describeSchedule';
 import { findBlockOnDate } from '../../lib/plan/planBlocks';
-import { listRoleCandidates, type ScheduleEntry } from '../../lib/plan/seasonSchedule';
+import type { ScheduleEntry } from '../../lib/plan/seasonSchedule';
+import { isUpcoming } from '../../lib/tracking/trackedRaceView';
 import { toneColors } from '../../theme/palettes';
 import { type DayMark, MonthCalendar } from '../ui/MonthCalendar';
 import { Text } from '../ui/Text';
-import { ENTRY_APPEARANCE } from './entryAppearance';
 import { PlanEntryList } from './PlanEntryList';
+import { ENTRY_APPEARANCE } from './entryAppearance';
 
 const KEY_RACE_MARK: DayMark = { background: 'text', foreground: 'background', description: 'Peak or focus race' };
 const OTHER_RACE_MARK: DayMark = { background: 'accent', foreground: 'background', description: 'Other race' };
@@ -23,9 +25,11 @@ const LEGEND_MARKS = [...(['build', 'taper', 'recovery'] as const).map(buildBloc
 
 export function PlanCalendar({ entries }: { entries: ScheduleEntry[] }): ReactElement {
   const today = useToday();
-  const [month, setMonth] = useState(today.slice(0, 7));
-  const upcomingViews = listRoleCandidates(useActiveRaces(), today);
-  const monthEntries = entries.filter(({ start, end }) => start.slice(0, 7) <= month && month <= end.slice(0, 7));
+  const [month, setMonth] = useState(toCalendarMonth(today));
+  const upcomingViews = useActiveRaces().filter(isUpcoming);
+  const monthEntries = entries.filter(
+    ({ start, end }) => toCalendarMonth(start) <= month && month <= toCalendarMonth(end),
+  );
 
   function getDayMark(date: string): DayMark | undefined {
     const entry = findBlockOnDate(entries, date);
@@ -43,7 +47,7 @@ export function PlanCalendar({ entries }: { entries: ScheduleEntry[] }): ReactEl
         <MonthCalendar
           initialDate={today}
           getDayMark={getDayMark}
-          onMonthChange={({ dateString }) => setMonth(dateString.slice(0, 7))}
+          onMonthChange={({ dateString }) => setMonth(toCalendarMonth(dateString))}
         />
         <XStack columnGap="lg" rowGap="xs" flexWrap="wrap">
           {LEGEND_MARKS.map((mark) => (

@@ -2,14 +2,14 @@ import type { ReactElement } from 'react';
 import { XStack, YStack } from 'tamagui';
 
 import { useToday } from '../../hooks/useToday';
-import { describeEntry, isRaceDay } from '../../lib/plan/describeSchedule';
+import { describeScheduleEntry, isRaceDay } from '../../lib/plan/describeSchedule';
 import { countBlockDays } from '../../lib/plan/planBlocks';
 import type { ScheduleEntry } from '../../lib/plan/seasonSchedule';
 import { Icon } from '../ui/Icon';
 import { ListRow } from '../ui/ListRow';
 import { Text } from '../ui/Text';
-import { ENTRY_APPEARANCE } from './entryAppearance';
 import { openTarget } from './TargetRow';
+import { ENTRY_APPEARANCE } from './entryAppearance';
 
 const MARKER_WIDTH = 16;
 
@@ -25,7 +25,7 @@ export function PlanEntryList({ entries }: { entries: ScheduleEntry[] }): ReactE
 }
 
 function PlanEntryRow({ entry }: { entry: ScheduleEntry }): ReactElement {
-  const text = describeEntry(entry, useToday());
+  const text = describeScheduleEntry(entry, useToday());
   const { icon, color } = ENTRY_APPEARANCE[entry.kind];
   if (isRaceDay(entry)) {
     return (

@@ -3,6 +3,7 @@ import { YStack } from 'tamagui';
 
 import { useActiveRaces } from '../../hooks/useTrackedRaces';
 import type { KeyRole, SeasonSchedule } from '../../lib/plan/seasonSchedule';
+import { hasCatalogChange } from '../../lib/tracking/trackedRaceView';
 import { formatCount } from '../../lib/units/decimal';
 import { CatalogChangeBanner } from '../race/CatalogChangeBanner';
 import { Banner } from '../ui/Banner';
@@ -14,10 +15,7 @@ interface PlanNoticesProps {
 
 /** A moved or cancelled peak or focus race, and recovery that cuts into the taper. Renders nothing otherwise. */
 export function PlanNotices({ schedule, onEdit }: PlanNoticesProps): ReactElement | null {
-  const changedViews = useActiveRaces().filter(
-    ({ trackedRace, race, previousCatalogDate }) =>
-      trackedRace.role !== 'none' && (race.isCancelled || previousCatalogDate !== undefined),
-  );
+  const changedViews = useActiveRaces().filter((view) => view.trackedRace.role !== 'none' && hasCatalogChange(view));
   const lostDayCount = schedule?.lostTaperDayCount ?? 0;
   if (changedViews.length === 0 && lostDayCount === 0) return null;
 

@@ -3,9 +3,9 @@ import type { ReactElement } from 'react';
 import { YStack } from 'tamagui';
 
 import { runTrackingAction } from '../../hooks/runTrackingAction';
-import { useToday } from '../../hooks/useToday';
 import { useActiveRaces } from '../../hooks/useTrackedRaces';
-import { findRoleView, type KeyRole, listRoleCandidates } from '../../lib/plan/seasonSchedule';
+import { findRoleView, type KeyRole } from '../../lib/plan/seasonSchedule';
+import { isUpcoming } from '../../lib/tracking/trackedRaceView';
 import { setRaceRole } from '../../store/trackingActions';
 import { BottomSheet } from '../ui/BottomSheet';
 import { Button } from '../ui/Button';
@@ -35,9 +35,9 @@ export function RoleSheet({ role, onClose }: RoleSheetProps): ReactElement {
 function RoleChoices({ role, onClose }: { role: KeyRole; onClose: () => void }): ReactElement {
   const views = useActiveRaces();
   // Making the peak race the focus race would leave the plan without a peak.
-  const candidates = listRoleCandidates(views, useToday()).filter(
-    ({ trackedRace }) => role === 'peak' || trackedRace.role !== 'peak',
-  );
+  const candidates = views
+    .filter(isUpcoming)
+    .filter(({ trackedRace }) => role === 'peak' || trackedRace.role !== 'peak');
   const holder = findRoleView(views, role);
 
   function clearRole(raceId: string): void {

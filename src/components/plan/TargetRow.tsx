@@ -4,7 +4,7 @@ import type { ReactElement } from 'react';
 import { useTier } from '../../hooks/useTier';
 import { getRaceTarget } from '../../lib/plan/raceTarget';
 import { describeRangePosition } from '../../lib/results/describeResult';
-import type { TrackedRaceView } from '../../lib/tracking/trackedRaceView';
+import { isUpcoming, type TrackedRaceView } from '../../lib/tracking/trackedRaceView';
 import { formatDuration } from '../../lib/units/duration';
 import { Badge } from '../ui/Badge';
 import { IconTile } from '../ui/IconTile';
@@ -18,8 +18,7 @@ export function openTarget(raceId: string): void {
 export function TargetRow({ view }: { view: TrackedRaceView }): ReactElement | null {
   const isLocked = useTier() === 'free';
   const hasCompletedTarget = view.result !== undefined && view.trackedRace.targetSec !== undefined;
-  const isUpcoming = view.isActive && !view.needsResult && !view.race.isCancelled;
-  if (!isUpcoming && !hasCompletedTarget) return null;
+  if (!isUpcoming(view) && !hasCompletedTarget) return null;
 
   const target = isLocked ? undefined : getRaceTarget(view);
   return (

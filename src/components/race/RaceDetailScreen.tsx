@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import type { RaceDetail } from '../../api/schema.generated';
 import { useRaceActions } from '../../hooks/useRaceActions';
 import { useTrackedRace } from '../../hooks/useTrackedRaces';
+import { isOpenToTracking } from '../../lib/tracking/trackedRaceView';
 import { TargetRow } from '../plan/TargetRow';
 import { BackBar } from '../ui/BackBar';
 import { Screen } from '../ui/Screen';
@@ -20,7 +21,7 @@ export function RaceDetailScreen({ catalogRace }: { catalogRace: RaceDetail }): 
   const actions = useRaceActions(catalogRace);
   const race = view?.race ?? catalogRace;
   const activeRace = view?.isActive ? view.trackedRace : undefined;
-  const isOpenToChanges = !race.isCancelled && !view?.result && !view?.needsResult && !view?.isReadOnly;
+  const isOpenToChanges = isOpenToTracking(race, view);
   const canRegister = isOpenToChanges && activeRace?.status !== 'registered';
 
   const barActions = (

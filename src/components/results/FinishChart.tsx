@@ -26,7 +26,7 @@ function describeEntry({ race, range, finishSec }: FinishChartEntry): string {
 /** Each finish as a dot on its predicted range, scaled to the middle of that range. `entries` are oldest first. */
 export function FinishChart({ entries }: { entries: FinishChartEntry[] }): ReactElement {
   const palette = usePalette();
-  const deviations = entries.map(({ range, finishSec = range.midSec }) => Math.abs(finishSec / range.midSec - 1));
+  const deviations = entries.map(({ range, finishSec }) => Math.abs((finishSec ?? range.midSec) / range.midSec - 1));
   const extent = Math.min(AXIS_EXTENT.max, Math.max(AXIS_EXTENT.min, ...deviations));
 
   function drawEntry({ race, range, finishSec }: FinishChartEntry, x: number): ReactElement {

@@ -2,13 +2,13 @@ import type { ReactElement } from 'react';
 import { type Control, useWatch } from 'react-hook-form';
 
 import { useUnitSystem } from '../../hooks/useAthlete';
+import type { ResultFormValues } from '../../lib/forms/resultForm';
 import { FINISH_TIME_FIELD } from '../../lib/forms/timeFields';
-import { describeRangePosition, isImplausiblyFast } from '../../lib/results/describeResult';
+import { describeRangePosition, suggestHours } from '../../lib/results/describeResult';
 import type { TrackedRaceView } from '../../lib/tracking/trackedRaceView';
-import { formatDurationRange, SECONDS_PER_HOUR } from '../../lib/units/duration';
+import { formatDurationRange } from '../../lib/units/duration';
 import { formatPaceOrSpeed } from '../../lib/units/pace';
 import { FormTextField } from '../ui/FormTextField';
-import type { ResultFormValues } from './resultFormValues';
 
 interface FinishTimeFieldProps {
   control: Control<ResultFormValues>;
@@ -24,11 +24,11 @@ export function FinishTimeField({ control, view }: FinishTimeFieldProps): ReactE
 
   function getHint(): string {
     if (finishSec === undefined) return range ? `Predicted ${formatDurationRange(range)}` : 'Like 50:30 or 3:45:00';
-    if (finishSec < SECONDS_PER_HOUR && isImplausiblyFast(view.race, finishSec)) {
-      return `That reads as minutes and seconds. For hours, type ${text}:00`;
-    }
+
     const pace = formatPaceOrSpeed(view.race, finishSec, unitSystem);
-    return range ? `${pace} · ${describeRangePosition(finishSec, range)}` : pace;
+    return (
+      suggestHours(view.race, finishSec) ?? (range ? `${pace} · ${describeRangePosition(finishSec, range)}` : pace)
+    );
   }
 
   return (

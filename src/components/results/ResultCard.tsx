@@ -1,7 +1,7 @@
 import { type ReactElement, useState } from 'react';
 import { XStack } from 'tamagui';
 
-import type { TrackedRaceView } from '../../lib/tracking/trackedRaceView';
+import { shouldPromptForResult, type TrackedRaceView } from '../../lib/tracking/trackedRaceView';
 import { Card } from '../ui/Card';
 import { IconButton } from '../ui/IconButton';
 import { Text } from '../ui/Text';
@@ -26,9 +26,7 @@ export function ResultCard({ view }: { view: TrackedRaceView }): ReactElement {
           <ResultSummary race={race} result={result} />
         </Card>
       )}
-      {!result && view.canLogResult && !race.isCancelled && (
-        <ResultPrompt view={view} title="How did it go?" onLogResult={setEditedView} />
-      )}
+      {shouldPromptForResult(view) && <ResultPrompt view={view} title="How did it go?" onLogResult={setEditedView} />}
       <ResultSheet view={editedView} onClose={() => setEditedView(undefined)} />
     </>
   );

@@ -3,9 +3,9 @@ import { useController, useForm, useFormState } from 'react-hook-form';
 
 import { useToday } from '../../hooks/useToday';
 import { formatWeekdayDate } from '../../lib/dates/formatDate';
+import { buildResultFormValues, buildResultInput, type ResultInput } from '../../lib/forms/resultForm';
 import { MAX_NOTE_LENGTH } from '../../lib/forms/textFields';
 import type { TrackedRaceView } from '../../lib/tracking/trackedRaceView';
-import type { ResultInput } from '../../store/resultActions';
 import { Banner } from '../ui/Banner';
 import { Button } from '../ui/Button';
 import { FormTextField } from '../ui/FormTextField';
@@ -13,7 +13,6 @@ import { SegmentedControl } from '../ui/SegmentedControl';
 import { SheetContent } from '../ui/SheetContent';
 import { EffortPicker } from './EffortPicker';
 import { FinishTimeField } from './FinishTimeField';
-import { buildResultFormValues, buildResultInput } from './resultFormValues';
 
 const OUTCOME_OPTIONS = [
   { value: 'finished', label: 'Finished' },

@@ -3,7 +3,7 @@ import { XStack } from 'tamagui';
 
 import { useToday } from '../../hooks/useToday';
 import { addCalendarMonths } from '../../lib/dates/calendarDate';
-import { formatDateRange, formatShortDate } from '../../lib/dates/formatDate';
+import { type DateSelection, describeSelection, extendSelection } from '../../lib/search/dateSelection';
 import type { SearchFilters } from '../../lib/search/searchFilters';
 import { Button } from '../ui/Button';
 import { Chip } from '../ui/Chip';
@@ -12,28 +12,11 @@ import { SheetContent } from '../ui/SheetContent';
 
 const PRESET_MONTH_COUNTS = [3, 6, 18];
 
-/** `end` is missing between the first and the second tap on the calendar. */
-interface DateSelection {
-  start: string;
-  end?: string;
-}
-
-function extendSelection(selection: DateSelection | undefined, date: string): DateSelection {
-  if (selection === undefined || selection.end !== undefined) return { start: date };
-  return date < selection.start ? { start: date, end: selection.start } : { start: selection.start, end: date };
-}
-
 function getSelectionMark({ start, end = start }: DateSelection, date: string): DayMark | undefined {
   if (date < start || date > end) return undefined;
   if (date === start || date === end)
     return { background: 'primary', foreground: 'on-primary', description: 'selected' };
   return { background: 'accent-tint', foreground: 'accent', description: 'selected' };
-}
-
-function describeSelection(selection: DateSelection | undefined, today: string): string {
-  if (selection === undefined) return 'Showing the next 12 months. Tap the first day.';
-  if (selection.end === undefined) return `From ${formatShortDate(selection.start, today)}. Now tap the last day.`;
-  return formatDateRange(selection.start, selection.end, today);
 }
 
 interface DateWindowFormProps {

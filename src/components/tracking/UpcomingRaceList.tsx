@@ -3,8 +3,12 @@ import type { ReactElement } from 'react';
 import { YStack } from 'tamagui';
 
 import { useActiveRaces, useNeedsRaceChoice } from '../../hooks/useTrackedRaces';
-import { isUpcoming } from '../../lib/tracking/featuredRace';
-import type { TrackedRaceView } from '../../lib/tracking/trackedRaceView';
+import {
+  hasCatalogChange,
+  isUpcoming,
+  shouldPromptForResult,
+  type TrackedRaceView,
+} from '../../lib/tracking/trackedRaceView';
 import { ActiveRacePrompt } from '../billing/ActiveRacePrompt';
 import { PlanSummaryRow } from '../plan/PlanSummaryRow';
 import { CatalogChangeBanner } from '../race/CatalogChangeBanner';
@@ -13,10 +17,10 @@ import { Button } from '../ui/Button';
 import { Divider } from '../ui/Divider';
 import { EmptyState } from '../ui/EmptyState';
 import { SectionHeader } from '../ui/SectionHeader';
-import { openSearch } from './openSearch';
 import { SeasonOverview } from './SeasonOverview';
 import { TrackedRaceCount } from './TrackedRaceCount';
 import { TrackedRaceRow } from './TrackedRaceRow';
+import { openSearch } from './openSearch';
 
 interface UpcomingRaceListProps {
   onLogResult: (view: TrackedRaceView) => void;
@@ -64,12 +68,12 @@ export function UpcomingRaceList({ onLogResult }: UpcomingRaceListProps): ReactE
 }
 
 function UpcomingRace({ view, onLogResult }: UpcomingRaceListProps & { view: TrackedRaceView }): ReactElement {
-  const canLogResult = view.canLogResult && !view.race.isCancelled;
-  const hasCatalogChange = view.race.isCancelled || view.previousCatalogDate !== undefined;
+  const canLogResult = shouldPromptForResult(view);
+
   return (
     <>
       <TrackedRaceRow view={view} />
-      {(canLogResult || hasCatalogChange) && (
+      {(canLogResult || hasCatalogChange(view)) && (
         <YStack paddingHorizontal="gutter" paddingBottom="lg" gap="sm">
           <CatalogChangeBanner view={view} />
           {canLogResult && <LogResultButton view={view} onLogResult={onLogResult} />}

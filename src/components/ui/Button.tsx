@@ -16,7 +16,7 @@ const VARIANT_COLORS = {
   danger: { foreground: 'on-primary', background: 'danger' },
 } satisfies Record<string, { foreground: ColorRole; background: ColorRole | 'transparent' }>;
 
-export interface ButtonProps {
+interface ButtonProps {
   label: string;
   onPress: () => void;
   variant?: keyof typeof VARIANT_COLORS;

@@ -6,14 +6,14 @@ import { ChartCanvas, ChartLabel } from './ChartCanvas';
 
 const PADDING = { top: 18, bottom: 22, side: 6 };
 
-export interface ChartPoint {
+interface ChartPoint {
   x: number;
   y: number;
   /** Drawn above the point. */
   label?: string;
 }
 
-export interface AxisTick {
+interface AxisTick {
   value: number;
   label?: string;
 }
@@ -31,7 +31,7 @@ interface LineChartProps {
   height?: number;
   /** Neighbours further apart than this are joined by a dotted line, since nothing is known between them. */
   maxSolidGap?: number;
-  /** `ends` marks only the newest point and the points beside a gap. */
+  /** `ends` marks only the newest point and the last point before each gap. */
   dots?: 'all' | 'ends';
 }
 

@@ -3,7 +3,7 @@ import { XStack, YStack } from 'tamagui';
 
 import type { ColorRole } from '../../theme/palettes';
 
-export interface Share {
+interface Share {
   weight: number;
   color: ColorRole;
 }

@@ -4,7 +4,7 @@ import { Text as TamaguiText, type TextProps as TamaguiTextProps } from 'tamagui
 import type { ColorRole } from '../../theme/palettes';
 import { MAX_HEADING_FONT_SCALE, textStyles, type TextVariant } from '../../theme/tokens';
 
-export interface TextProps extends Omit<TamaguiTextProps, 'color' | 'fontSize' | 'fontFamily' | 'lineHeight'> {
+interface TextProps extends Omit<TamaguiTextProps, 'color' | 'fontSize' | 'fontFamily' | 'lineHeight'> {
   variant?: TextVariant;
   color?: ColorRole;
 }

@@ -6,7 +6,7 @@ import { size } from '../../theme/tokens';
 const PRESSED_OPACITY = 0.6;
 const DISABLED_OPACITY = 0.45;
 
-export interface TouchableProps extends Omit<PressableProps, 'style' | 'children'> {
+interface TouchableProps extends Omit<PressableProps, 'style' | 'children'> {
   style?: ViewStyle;
   children: ReactNode;
 }

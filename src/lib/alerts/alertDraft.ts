@@ -2,9 +2,9 @@ import { eachMonthOfInterval } from 'date-fns/eachMonthOfInterval';
 import { parseISO } from 'date-fns/parseISO';
 
 import type { Alert, Coordinates, Race, UnitSystem } from '../../api/schema.generated';
-import { calculateDistanceKm } from '../search/coordinates';
+import { calculateDistanceKm, roundCoordinates } from '../search/coordinates';
 import { getDistanceBand } from '../search/distanceBands';
-import { getMaxTravelKm, listTravelLimitsKm, roundCoordinates, type SearchFilters } from '../search/searchFilters';
+import { getMaxTravelKm, listTravelLimitsKm, type SearchFilters } from '../search/searchFilters';
 import { getDominantSurface } from '../search/surface';
 
 /** A race next door must not narrow its alert to the neighbourhood. */

@@ -1,7 +1,7 @@
 import { getCity, getCityLocation, getCityTable, type City } from './cityTable';
 import { normalizeName } from './normalizeName';
 
-const MIN_NAME_LENGTH = 2;
+export const MIN_CITY_NAME_LENGTH = 2;
 const DEFAULT_RESULT_LIMIT = 8;
 /** More than any city's name with its region and country, and a bound on the scans for one query. */
 const MAX_WORD_COUNT = 12;
@@ -30,7 +30,7 @@ export function searchCities(query: string, limit = DEFAULT_RESULT_LIMIT): City[
   // The longest run of leading words that names a city is its name, so the comma in "Portland, Maine" is optional.
   for (let nameWordCount = words.length; nameWordCount > 0; nameWordCount -= 1) {
     const name = words.slice(0, nameWordCount).join(' ');
-    if (name.length < MIN_NAME_LENGTH) break;
+    if (name.length < MIN_CITY_NAME_LENGTH) break;
 
     const cityIndexes = findCityIndexes(name, words.slice(nameWordCount), limit);
     if (cityIndexes.length > 0) return cityIndexes.map(getCity);

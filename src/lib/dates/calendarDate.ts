@@ -30,6 +30,16 @@ export function countDaysBetween(startDate: string, endDate: string): number {
   return differenceInCalendarDays(parseISO(endDate), parseISO(startDate));
 }
 
+/** The local calendar days from the ISO `timestamp` to `today`. */
+export function countDaysSince(timestamp: string, today: string): number {
+  return countDaysBetween(toCalendarDate(timestamp), today);
+}
+
+/** The 'YYYY-MM' of a calendar date. */
+export function toCalendarMonth(date: string): string {
+  return date.slice(0, 7);
+}
+
 /** Ascending order for calendar dates, ISO timestamps and ids. Unlike `localeCompare`, it is the same on every phone. */
 export function compareStrings(first: string, second: string): number {
   if (first === second) return 0;

@@ -2,7 +2,7 @@ import { format } from 'date-fns/format';
 import { parseISO } from 'date-fns/parseISO';
 
 import { formatCount } from '../units/decimal';
-import { countDaysBetween, toCalendarDate } from './calendarDate';
+import { countDaysBetween, countDaysSince, toCalendarMonth } from './calendarDate';
 import { getWeekEnd } from './weeks';
 
 interface DatedRace {
@@ -55,7 +55,7 @@ export function formatDateRange(startDate: string, endDate: string, today: strin
   if (startDate === endDate) return endText;
   if (!isSameYear(startDate, endDate)) return `${formatShortDate(startDate, today)} – ${endText}`;
 
-  const isSameMonth = startDate.slice(0, 7) === endDate.slice(0, 7);
+  const isSameMonth = toCalendarMonth(startDate) === toCalendarMonth(endDate);
   return `${formatWithPattern(startDate, isSameMonth ? 'd' : 'd MMM')} – ${endText}`;
 }
 
@@ -75,7 +75,7 @@ export function formatDaysAgo(dayCount: number): string {
 
 /** "Updated 2 days ago" for the ISO timestamp `updatedAt`. */
 export function formatLastUpdated(updatedAt: string, today: string): string {
-  return `Updated ${formatDaysAgo(countDaysBetween(toCalendarDate(updatedAt), today))}`;
+  return `Updated ${formatDaysAgo(countDaysSince(updatedAt, today))}`;
 }
 
 /** "97 days to go", "Race day" or "3 days ago". */

@@ -12,6 +12,10 @@ export interface CurrentNumbers {
   lastEnteredAt: string | undefined;
 }
 
+export function isDistanceKind(kind: unknown): kind is 'weeklyKm' | 'longestKm' {
+  return kind === 'weeklyKm' || kind === 'longestKm';
+}
+
 function selectNewerEntry(entry: FitnessNumber, currentEntry: FitnessNumber | undefined): FitnessNumber {
   return currentEntry && currentEntry.enteredAt > entry.enteredAt ? currentEntry : entry;
 }

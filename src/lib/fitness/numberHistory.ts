@@ -1,6 +1,7 @@
 import type { FitnessNumberKind, Sport } from '../../api/schema.generated';
-import { compareStrings, toCalendarDate } from '../dates/calendarDate';
+import { compareStrings, toCalendarDate, toCalendarMonth } from '../dates/calendarDate';
 import type { FitnessNumber } from '../records';
+import { isDistanceKind } from './currentNumbers';
 import { POWER_DURATIONS } from './powerCurve';
 
 /** More points than this are averaged by month, since a phone's chart cannot tell them apart. */
@@ -27,7 +28,7 @@ export interface HistorySubject {
 /** Reads the parameters of a link. Pace and power imply their sport, and a distance defaults to `defaultSport`. */
 export function parseHistorySubject(kind: unknown, sport: unknown, defaultSport: Sport): HistorySubject | undefined {
   if (kind === 'thresholdPace') return { kind, sport: 'run' };
-  if (kind === 'weeklyKm' || kind === 'longestKm') {
+  if (isDistanceKind(kind)) {
     return { kind, sport: sport === 'run' || sport === 'ride' ? sport : defaultSport };
   }
   const duration = POWER_DURATIONS.find((candidate) => candidate.kind === kind);
@@ -51,7 +52,7 @@ export function listHistoryRows(history: FitnessNumber[]): HistoryRow[] {
 function averageByMonth(points: HistoryPoint[]): HistoryPoint[] {
   const totalByMonth = new Map<string, { date: string; sum: number; count: number }>();
   for (const { date, value } of points) {
-    const month = date.slice(0, 7);
+    const month = toCalendarMonth(date);
     const { sum, count } = totalByMonth.get(month) ?? { sum: 0, count: 0 };
     totalByMonth.set(month, { date, sum: sum + value, count: count + 1 });
   }

@@ -1,8 +1,10 @@
 import type { FitnessNumberKind, Sport, UnitSystem } from '../../api/schema.generated';
 import { formatPaceWithUnit } from '../units/pace';
 import { formatDistance, formatPower } from '../units/quantity';
+import { isDistanceKind } from './currentNumbers';
 import type { MissingField } from './summarizeFitness';
 
+export const SPORTS: Sport[] = ['run', 'ride'];
 export const SPORT_LABELS: Record<Sport, string> = { run: 'Run', ride: 'Ride' };
 
 const NUMBER_LABELS: Record<Exclude<FitnessNumberKind | MissingField, 'longestKm'>, string> = {
@@ -23,6 +25,6 @@ export function getNumberLabel(kind: FitnessNumberKind | MissingField, sport: Sp
 /** "5:00 /km", "250 W" or "16 km". */
 export function formatNumberValue(kind: FitnessNumberKind, metricValue: number, unitSystem: UnitSystem): string {
   if (kind === 'thresholdPace') return formatPaceWithUnit(metricValue, unitSystem);
-  if (kind === 'weeklyKm' || kind === 'longestKm') return formatDistance(metricValue, unitSystem);
+  if (isDistanceKind(kind)) return formatDistance(metricValue, unitSystem);
   return formatPower(metricValue);
 }

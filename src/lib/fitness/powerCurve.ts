@@ -12,7 +12,7 @@ export const POWER_DURATIONS = [
 export type PowerKind = (typeof POWER_DURATIONS)[number]['kind'];
 export type PowerByKind = Partial<Record<PowerKind, number>>;
 
-export interface PowerPoint {
+interface PowerPoint {
   kind: PowerKind;
   label: string;
   powerW: number;

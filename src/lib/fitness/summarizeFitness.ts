@@ -1,5 +1,5 @@
 import type { FitnessSummary, Sport } from '../../api/schema.generated';
-import { countDaysBetween, getDayStartTimestamp, toCalendarDate } from '../dates/calendarDate';
+import { countDaysSince, getDayStartTimestamp } from '../dates/calendarDate';
 import type { FitnessNumber } from '../records';
 import { getCurrentNumbers, type CurrentNumbers } from './currentNumbers';
 
@@ -79,8 +79,7 @@ export function summarizeFitness({ entries, sport, massKg }: FitnessInputs, toda
     massKg,
     averagedWeeks,
     avgWeeklyKm: calculateAverageKm(averagedWeeks),
-    daysSinceLastUpdate:
-      lastEnteredAt === undefined ? undefined : Math.max(0, countDaysBetween(toCalendarDate(lastEnteredAt), today)),
+    daysSinceLastUpdate: lastEnteredAt === undefined ? undefined : Math.max(0, countDaysSince(lastEnteredAt, today)),
   };
   return { ...values, missingFields: listMissingFields(values), summary: buildSummary(values) };
 }

@@ -36,7 +36,7 @@ export interface NumberFormDefinition {
 /** The text of each field, by field name. */
 export type FormTexts = Record<string, string>;
 
-export interface NumberFormReading {
+interface NumberFormReading {
   /** One for each input without an error. */
   edits: NumberEdit[];
   errorByName: Record<string, string>;

@@ -16,7 +16,7 @@ const RULES = {
   recentRaceKm: { label: 'Race distance', quantity: 'distance', min: 1, max: 100 },
 } satisfies Record<string, QuantityRule>;
 
-export type QuantityFieldName = keyof typeof RULES;
+type QuantityFieldName = keyof typeof RULES;
 
 /** "1,200" and "1.200" each mean 1200 in one locale and 1.2 in another. */
 const GROUPED_THOUSANDS_PATTERN = /^([1-9])[.,](\d{3})$/;

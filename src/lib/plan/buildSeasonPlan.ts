@@ -11,7 +11,7 @@ const KM_PER_RECOVERY_DAY = 10;
 /** `date` is the athlete's corrected date, if there is one. */
 export type PlanRace = Pick<Race, 'id' | 'date' | 'sport' | 'distanceKm'>;
 
-export interface PlanInputs {
+interface PlanInputs {
   today: string;
   peakRace?: PlanRace;
   focusRace?: PlanRace;

@@ -20,7 +20,7 @@ export function isRaceDay({ kind }: ScheduleEntry): boolean {
 }
 
 /** The two lines of the entry's row in the plan. */
-export function describeEntry(entry: ScheduleEntry, today: string): { title: string; caption: string } {
+export function describeScheduleEntry(entry: ScheduleEntry, today: string): { title: string; caption: string } {
   const { kind, start, end, race } = entry;
   const label = SCHEDULE_ENTRY_LABELS[kind];
   if (isRaceDay(entry)) {

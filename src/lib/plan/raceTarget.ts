@@ -1,14 +1,11 @@
-import type { PredictedRange, Race, SplitStrategy, UnitSystem } from '../../api/schema.generated';
+import type { PredictedRange, SplitStrategy, UnitSystem } from '../../api/schema.generated';
 import type { ParsedInput } from '../forms/InputField';
 import { TARGET_TIME_FIELD } from '../forms/timeFields';
-import { isImplausiblyFast } from '../results/describeResult';
+import { isImplausiblyFast, suggestHours } from '../results/describeResult';
 import { getRangePosition } from '../results/judgeResult';
 import type { TrackedRaceView } from '../tracking/trackedRaceView';
-import { formatDuration, SECONDS_PER_HOUR } from '../units/duration';
-import { formatPaceOrSpeed } from '../units/pace';
+import { formatPaceOrSpeed, type SportDistance } from '../units/pace';
 import { buildSplits, type Split, TARGET_POSITION_LABELS } from './splits';
-
-type Stretch = Pick<Race, 'sport' | 'distanceKm'>;
 
 export interface RaceTarget {
   targetSec: number;
@@ -32,7 +29,7 @@ export function getRaceTarget({ race, trackedRace, prediction, result }: Tracked
 
 /** "Inside your predicted range · 5:41 /km", or the pace alone without a range. */
 export function describeTarget(
-  race: Stretch,
+  race: SportDistance,
   { targetSec, range }: Pick<RaceTarget, 'targetSec' | 'range'>,
   unitSystem: UnitSystem,
 ): string {
@@ -41,12 +38,10 @@ export function describeTarget(
 }
 
 /** Also refuses a time that nobody reaches over the race's distance, such as 3:45 for a marathon. */
-export function parseTargetTime(text: string, race: Stretch, unitSystem: UnitSystem): ParsedInput {
+export function parseTargetTime(text: string, race: SportDistance, unitSystem: UnitSystem): ParsedInput {
   const parsed = TARGET_TIME_FIELD.parse(text);
   if (parsed.value === undefined || !isImplausiblyFast(race, parsed.value)) return parsed;
 
-  if (parsed.value < SECONDS_PER_HOUR && TARGET_TIME_FIELD.parse(`${text.trim()}:00`).value !== undefined) {
-    return { error: `That reads as minutes and seconds. For hours, type ${formatDuration(parsed.value)}:00` };
-  }
-  return { error: `That works out at ${formatPaceOrSpeed(race, parsed.value, unitSystem)}. Check the time` };
+  const pace = formatPaceOrSpeed(race, parsed.value, unitSystem);
+  return { error: suggestHours(race, parsed.value) ?? `That works out at ${pace}. Check the time` };
 }

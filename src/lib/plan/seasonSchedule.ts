@@ -2,7 +2,7 @@ import { daysInWeek } from 'date-fns/constants';
 
 import type { Race, RaceRole, Sport } from '../../api/schema.generated';
 import { addCalendarDays, compareStrings } from '../dates/calendarDate';
-import type { TrackedRaceView } from '../tracking/trackedRaceView';
+import { isUpcoming, type TrackedRaceView } from '../tracking/trackedRaceView';
 import { buildSeasonPlan, countTaperDaysLost, type PlanBlockKind, type PlanRace } from './buildSeasonPlan';
 
 export const EXAMPLE_WEEK_COUNT = 12;
@@ -35,11 +35,6 @@ export interface SeasonSchedule {
 /** A completed race keeps its role, because its recovery is part of the plan. */
 export function findRoleView(views: TrackedRaceView[], role: KeyRole): TrackedRaceView | undefined {
   return views.find((view) => view.trackedRace.role === role);
-}
-
-/** The races that can become the peak or focus race. */
-export function listRoleCandidates(views: TrackedRaceView[], today: string): TrackedRaceView[] {
-  return views.filter(({ isActive, race }) => isActive && !race.isCancelled && race.date >= today);
 }
 
 function fillGaps(entries: ScheduleEntry[], today: string): ScheduleEntry[] {
@@ -80,7 +75,7 @@ export function buildPreviewSchedule(views: TrackedRaceView[], today: string): S
   const chosenSchedule = buildChosenSchedule(views, today);
   if (chosenSchedule) return chosenSchedule;
 
-  const candidates = listRoleCandidates(views, today);
+  const candidates = views.filter(isUpcoming);
   const peakRace = (candidates.find(({ trackedRace }) => trackedRace.isGoal) ?? candidates.at(-1))?.race;
   return peakRace && buildSchedule(today, peakRace, candidates.find(({ race }) => race.date < peakRace.date)?.race);
 }

@@ -7,7 +7,7 @@ import type { ExplanationInputs } from './explainTime';
 import { MAX_READINESS_POINTS, SHORT_NOTICE } from './modelParameters';
 import type { Prediction } from './predictRace';
 
-export interface ReadinessTerm {
+interface ReadinessTerm {
   factor: ReadinessFactor;
   label: string;
   detail: string;
@@ -15,7 +15,7 @@ export interface ReadinessTerm {
   maxPoints: number;
 }
 
-export interface FitAdjustment {
+interface FitAdjustment {
   factor: 'cutoff' | 'shortNotice' | 'floor';
   label: string;
   detail: string;

@@ -1,4 +1,4 @@
-import { describeRangePosition, isImplausiblyFast } from './describeResult';
+import { describeRangePosition, isImplausiblyFast, suggestHours } from './describeResult';
 
 it.each([
   [2880, 'Inside your range'],
@@ -14,4 +14,14 @@ it('doubts a marathon in 3 min 45 s', () => {
 
 it('accepts a 40 km ride in 50 min', () => {
   expect(isImplausiblyFast({ sport: 'ride', distanceKm: 40 }, 3000)).toBe(false);
+});
+
+it('suggests hours for a marathon typed as 3:45', () => {
+  expect(suggestHours({ sport: 'run', distanceKm: 42.195 }, 225)).toBe(
+    'That reads as minutes and seconds. For hours, type 3:45:00',
+  );
+});
+
+it('does not suggest a time above the limit of the field', () => {
+  expect(suggestHours({ sport: 'run', distanceKm: 42.195 }, 3030)).toBeUndefined();
 });

@@ -1,5 +1,7 @@
-import type { PredictedRange, Race, Sport } from '../../api/schema.generated';
-import { formatDuration, SECONDS_PER_HOUR } from '../units/duration';
+import type { PredictedRange, Sport } from '../../api/schema.generated';
+import { FINISH_TIME_FIELD } from '../forms/timeFields';
+import { formatDuration } from '../units/duration';
+import { calculateSpeedKmh, type SportDistance } from '../units/pace';
 import { getRangePosition } from './judgeResult';
 
 const MAX_PLAUSIBLE_SPEED_KMH: Record<Sport, number> = { run: 30, ride: 70 };
@@ -22,9 +24,13 @@ export function describeEffort(effort: number): string {
 }
 
 /** Detects hours and minutes that were typed as minutes and seconds, such as 3:45 for a marathon. */
-export function isImplausiblyFast(
-  { sport, distanceKm }: Pick<Race, 'sport' | 'distanceKm'>,
-  finishSec: number,
-): boolean {
-  return (distanceKm * SECONDS_PER_HOUR) / finishSec > MAX_PLAUSIBLE_SPEED_KMH[sport];
+export function isImplausiblyFast({ sport, distanceKm }: SportDistance, finishSec: number): boolean {
+  return calculateSpeedKmh(distanceKm, finishSec) > MAX_PLAUSIBLE_SPEED_KMH[sport];
+}
+
+/** Says how to type `seconds` as hours and minutes, if it is implausible as it is and would be valid that way. */
+export function suggestHours(race: SportDistance, seconds: number): string | undefined {
+  const hoursText = `${formatDuration(seconds)}:00`;
+  if (!isImplausiblyFast(race, seconds) || FINISH_TIME_FIELD.parse(hoursText).error !== undefined) return undefined;
+  return `That reads as minutes and seconds. For hours, type ${hoursText}`;
 }

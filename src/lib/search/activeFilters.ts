@@ -13,14 +13,14 @@ export interface ActiveFilter {
   label: string;
 }
 
-interface FilterContext {
+export interface SearchContext {
   home: Coordinates | undefined;
   unitSystem: UnitSystem;
   today: string;
 }
 
 /** The filters that narrow the search and can be removed, the likeliest cause of an empty result first. */
-export function listActiveFilters(filters: SearchFilters, { home, unitSystem, today }: FilterContext): ActiveFilter[] {
+export function listActiveFilters(filters: SearchFilters, { home, unitSystem, today }: SearchContext): ActiveFilter[] {
   const { band, dateWindow, surface } = filters;
   const query = filters.query.trim();
   const maxTravelKm = getMaxTravelKm(filters, home);
@@ -49,7 +49,7 @@ export function removeFilter(filters: SearchFilters, name: FilterName): SearchFi
  */
 export async function findFilterToRemove(
   filters: SearchFilters,
-  context: FilterContext,
+  context: SearchContext,
   hasMatches: (filters: SearchFilters) => Promise<boolean>,
 ): Promise<ActiveFilter | undefined> {
   const activeFilters = listActiveFilters(filters, context);

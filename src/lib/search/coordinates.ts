@@ -1,7 +1,10 @@
 import type { AthleteData, Coordinates } from '../../api/schema.generated';
+import { roundToDecimals } from '../units/decimal';
 
 const EARTH_RADIUS_KM = 6371;
 const RADIANS_PER_DEGREE = Math.PI / 180;
+/** About 1 km, so that the server never learns an address. The privacy manifest's coarse location allows no more. */
+const COORDINATE_DECIMAL_COUNT = 2;
 
 /** The great-circle distance, by the haversine formula. */
 export function calculateDistanceKm(from: Coordinates, to: Coordinates): number {
@@ -14,4 +17,8 @@ export function calculateDistanceKm(from: Coordinates, to: Coordinates): number 
 
 export function getHomePoint({ homeLat, homeLon }: Pick<AthleteData, 'homeLat' | 'homeLon'>): Coordinates | undefined {
   return homeLat === undefined || homeLon === undefined ? undefined : { lat: homeLat, lon: homeLon };
+}
+
+export function roundCoordinates({ lat, lon }: Coordinates): Coordinates {
+  return { lat: roundToDecimals(lat, COORDINATE_DECIMAL_COUNT), lon: roundToDecimals(lon, COORDINATE_DECIMAL_COUNT) };
 }

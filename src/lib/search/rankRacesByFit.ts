@@ -2,7 +2,7 @@ import type { FitnessSummary, Race } from '../../api/schema.generated';
 import { compareStrings } from '../dates/calendarDate';
 import { createRacePredictor, type Prediction } from '../prediction/predictRace';
 
-export interface RankedRace {
+interface RankedRace {
   race: Race;
   prediction: Prediction;
 }

@@ -1,13 +1,11 @@
 import type { Coordinates, DistanceBand, operations, Sport, SurfaceKind, UnitSystem } from '../../api/schema.generated';
 import { addCalendarMonths } from '../dates/calendarDate';
-import { roundToDecimals } from '../units/decimal';
 import { convertToMetric } from '../units/quantity';
+import { roundCoordinates } from './coordinates';
 
 export const MAX_QUERY_LENGTH = 100;
 const DEFAULT_TRAVEL_KM = 300;
 const DEFAULT_WINDOW_MONTH_COUNT = 12;
-/** About 1 km, so that the server never learns an address. */
-const COORDINATE_DECIMAL_COUNT = 2;
 
 const TRAVEL_LIMIT_CHOICES: Record<UnitSystem, number[]> = {
   metric: [25, 50, 100, 300, 500, 1000],
@@ -42,10 +40,6 @@ export function getMaxTravelKm(filters: SearchFilters, home: Coordinates | undef
 /** Clears the band, because each sport has its own. */
 export function changeSearchSport(filters: SearchFilters, sport: Sport): SearchFilters {
   return sport === filters.sport ? filters : { ...filters, sport, band: undefined };
-}
-
-export function roundCoordinates({ lat, lon }: Coordinates): Coordinates {
-  return { lat: roundToDecimals(lat, COORDINATE_DECIMAL_COUNT), lon: roundToDecimals(lon, COORDINATE_DECIMAL_COUNT) };
 }
 
 export function buildSearchParameters(

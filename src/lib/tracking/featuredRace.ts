@@ -1,10 +1,5 @@
 import { formatCountdown } from '../dates/formatDate';
-import type { TrackedRaceView } from './trackedRaceView';
-
-/** Whether an active race is today or later, and not cancelled. */
-export function isUpcoming({ race, needsResult }: TrackedRaceView): boolean {
-  return !needsResult && !race.isCancelled;
-}
+import { isUpcoming, type TrackedRaceView } from './trackedRaceView';
 
 /** The race that Home leads with: the goal or, without one, the next race. `activeViews` are in date order. */
 export function findFeaturedRace(activeViews: TrackedRaceView[]): TrackedRaceView | undefined {

@@ -6,7 +6,7 @@ import { formatCount } from '../units/decimal';
 export const READINESS_WEEK_COUNT = 12;
 export const READINESS_DAY_COUNT = READINESS_WEEK_COUNT * 7;
 
-export interface ReadinessSample extends ReadinessPointData {
+interface ReadinessSample extends ReadinessPointData {
   /** From `-READINESS_DAY_COUNT` to 0, which is the last day of the chart. */
   dayOffset: number;
 }

@@ -48,3 +48,23 @@ export function buildTrackedRaceView({ today, ...inputs }: TrackedRaceInputs): T
     previousCatalogDate: isActive && trackedRace.catalogDate !== catalogRace.date ? trackedRace.catalogDate : undefined,
   };
 }
+
+/** Active, not cancelled, and today or later. */
+export function isUpcoming({ race, isActive, needsResult }: TrackedRaceView): boolean {
+  return isActive && !needsResult && !race.isCancelled;
+}
+
+/** Whether the app asks for the race's result: from race day on, unless it has one or was cancelled. */
+export function shouldPromptForResult({ race, canLogResult, result }: TrackedRaceView): boolean {
+  return canLogResult && !result && !race.isCancelled;
+}
+
+/** Whether the race can be tracked, registered or made the goal. `view` is undefined if it was never tracked. */
+export function isOpenToTracking(race: RaceDetail, view: TrackedRaceView | undefined): boolean {
+  return !race.isCancelled && !view?.result && !view?.needsResult && !view?.isReadOnly;
+}
+
+/** Whether the catalog has cancelled or moved an active race. */
+export function hasCatalogChange({ race, isActive, previousCatalogDate }: TrackedRaceView): boolean {
+  return isActive && (race.isCancelled || previousCatalogDate !== undefined);
+}

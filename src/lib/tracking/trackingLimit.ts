@@ -16,7 +16,7 @@ export function canTrackRace(raceId: string, tier: Tier, trackedRaces: TrackedRa
   return isAlreadyActive || activeRaces.length < FREE_TRACKED_RACE_LIMIT;
 }
 
-export interface RaceAllowance {
+interface RaceAllowance {
   readOnlyRaceIds: string[];
   /** Whether the athlete has yet to choose which races stay active. */
   needsChoice: boolean;

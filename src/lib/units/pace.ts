@@ -2,7 +2,8 @@ import type { PredictedRange, Race, UnitSystem } from '../../api/schema.generate
 import { formatMinutesAndSeconds, parseDuration, SECONDS_PER_HOUR } from './duration';
 import { formatQuantityParts, formatSpeed, getUnit } from './quantity';
 
-type Stretch = Pick<Race, 'sport' | 'distanceKm'>;
+/** A race or one split of it. */
+export type SportDistance = Pick<Race, 'sport' | 'distanceKm'>;
 
 /** Seconds per kilometre or per mile. */
 export function convertPaceFromMetric(secPerKm: number, unitSystem: UnitSystem): number {
@@ -30,22 +31,26 @@ export function parsePace(text: string, unitSystem: UnitSystem): number | null {
   return secPerUnit === null ? null : secPerUnit / getUnit('distance', unitSystem).metricSize;
 }
 
-function calculateSpeedKmh(distanceKm: number, durationSec: number): number {
+export function calculateSpeedKmh(distanceKm: number, durationSec: number): number {
   return (distanceKm * SECONDS_PER_HOUR) / durationSec;
 }
 
 /** "5:41 /km" for a run and "32.8 km/h" for a ride. */
-export function formatPaceOrSpeed({ sport, distanceKm }: Stretch, durationSec: number, unitSystem: UnitSystem): string {
+export function formatPaceOrSpeed(
+  { sport, distanceKm }: SportDistance,
+  durationSec: number,
+  unitSystem: UnitSystem,
+): string {
   if (sport === 'run') return formatPaceWithUnit(durationSec / distanceKm, unitSystem);
   return formatSpeed(calculateSpeedKmh(distanceKm, durationSec), unitSystem);
 }
 
 /** "5:10 – 5:29 /km" for a run and "31.8 – 33.8 km/h" for a ride. */
-export function formatPaceOrSpeedRange(stretch: Stretch, range: PredictedRange, unitSystem: UnitSystem): string {
-  const { sport, distanceKm } = stretch;
+export function formatPaceOrSpeedRange(race: SportDistance, range: PredictedRange, unitSystem: UnitSystem): string {
+  const { sport, distanceKm } = race;
   if (sport === 'run') {
-    return `${formatPace(range.lowSec / distanceKm, unitSystem)} – ${formatPaceOrSpeed(stretch, range.highSec, unitSystem)}`;
+    return `${formatPace(range.lowSec / distanceKm, unitSystem)} – ${formatPaceOrSpeed(race, range.highSec, unitSystem)}`;
   }
   const lowSpeed = formatQuantityParts(calculateSpeedKmh(distanceKm, range.highSec), 'speed', unitSystem);
-  return `${lowSpeed.value} – ${formatPaceOrSpeed(stretch, range.lowSec, unitSystem)}`;
+  return `${lowSpeed.value} – ${formatPaceOrSpeed(race, range.lowSec, unitSystem)}`;
 }

@@ -2,7 +2,8 @@ import type { ReactElement } from 'react';
 import { StyleSheet, useColorScheme, View } from 'react-native';
 import MapView, { type LatLng, Marker, Polyline } from 'react-native-maps';
 
-import type { Coordinates, CourseMapProps } from '../device';
+import type { Coordinates } from '../../api/schema.generated';
+import type { CourseMapProps } from '../device';
 import { getCourseRegion } from './getCourseRegion';
 
 const ROUTE_STROKE_WIDTH = 4;

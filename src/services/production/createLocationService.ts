@@ -1,10 +1,9 @@
 import * as Location from 'expo-location';
 
+import { roundCoordinates } from '../../lib/search/coordinates';
 import type { CrashReporter, LocationOutcome, LocationService } from '../device';
 
 const POSITION_TIMEOUT_MS = 15_000;
-/** About 1 km. The privacy manifest declares coarse location, which allows at most 2 decimals. */
-const COORDINATE_DECIMAL_COUNT = 2;
 
 export function createLocationService(crashReporter: CrashReporter): LocationService {
   return {
@@ -26,13 +25,9 @@ function readPosition(): Promise<LocationOutcome> {
     const timeout = setTimeout(() => resolve({ status: 'unavailable' }), POSITION_TIMEOUT_MS);
     Location.getCurrentPositionAsync({ accuracy: Location.Accuracy.Low })
       .then(({ coords }) => {
-        const coordinates = { lat: roundCoordinate(coords.latitude), lon: roundCoordinate(coords.longitude) };
+        const coordinates = roundCoordinates({ lat: coords.latitude, lon: coords.longitude });
         resolve({ status: 'located', coordinates });
       }, reject)
       .finally(() => clearTimeout(timeout));
   });
-}
-
-function roundCoordinate(degrees: number): number {
-  return Number(degrees.toFixed(COORDINATE_DECIMAL_COUNT));
 }

@@ -1,6 +1,6 @@
 import type { Region } from 'react-native-maps';
 
-import type { Coordinates } from '../device';
+import type { Coordinates } from '../../api/schema.generated';
 
 const MARGIN_FACTOR = 1.3;
 const MINIMUM_DELTA_DEGREES = 0.005;

@@ -16,7 +16,7 @@ interface StoredRecord<Data> extends RecordVersion<Data> {
   isPending: boolean;
 }
 
-export interface SyncedCollection<Type, Data> extends PersistedStore, ReadableStore<ItemLookup<Data & RecordIdentity>> {
+interface SyncedCollection<Type, Data> extends PersistedStore, ReadableStore<ItemLookup<Data & RecordIdentity>> {
   type: Type;
   /** The records that are not deleted, in no particular order. */
   records: ReadableStore<(Data & RecordIdentity)[]>;

@@ -4,6 +4,7 @@ import { showSuccess } from '../../../hooks/feedback';
 import { useUnitSystem } from '../../../hooks/useAthlete';
 import { useToday } from '../../../hooks/useToday';
 import type { DisputeSubject } from '../../../lib/disputes/raceSubjects';
+import { describeEntry } from '../../../lib/fitness/describeEntry';
 import { getNumberLabel } from '../../../lib/fitness/numberLabels';
 import type { NumberTarget } from '../../../lib/forms/numberForm';
 import type { FitnessNumber } from '../../../lib/records';
@@ -13,7 +14,6 @@ import { BottomSheet } from '../../ui/BottomSheet';
 import { IconTile } from '../../ui/IconTile';
 import { ListRow } from '../../ui/ListRow';
 import { SheetContent } from '../../ui/SheetContent';
-import { describeEntry } from './describeEntry';
 
 interface EntrySheetsProps {
   /** The sheet of actions is open while this is defined. */

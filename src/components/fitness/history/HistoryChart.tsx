@@ -5,6 +5,7 @@ import { useUnitSystem } from '../../../hooks/useAthlete';
 import { useToday } from '../../../hooks/useToday';
 import { countDaysBetween } from '../../../lib/dates/calendarDate';
 import { formatShortDate } from '../../../lib/dates/formatDate';
+import { isDistanceKind } from '../../../lib/fitness/currentNumbers';
 import type { HistoryPoint } from '../../../lib/fitness/numberHistory';
 import { formatNumberValue } from '../../../lib/fitness/numberLabels';
 import { LineChart } from '../../ui/LineChart';
@@ -18,7 +19,7 @@ function getValueDomain(kind: FitnessNumberKind, values: number[]): [number, num
   const min = Math.min(...values);
   const max = Math.max(...values);
   if (min === max) return [min, max];
-  if (kind === 'weeklyKm' || kind === 'longestKm') return [0, max];
+  if (isDistanceKind(kind)) return [0, max];
 
   const margin = (max - min) * BOTTOM_MARGIN;
   return kind === 'thresholdPace' ? [max + margin, min] : [Math.max(0, min - margin), max];

@@ -5,6 +5,8 @@ import { useUnitSystem } from '../../../hooks/useAthlete';
 import { useFitnessNumbers } from '../../../hooks/useFitness';
 import { useToday } from '../../../hooks/useToday';
 import { listNumberHistory } from '../../../lib/fitness/currentNumbers';
+import { describeEntry } from '../../../lib/fitness/describeEntry';
+import { describeNumber } from '../../../lib/fitness/numberDescriptions';
 import { type HistoryRow, type HistorySubject, listHistoryRows } from '../../../lib/fitness/numberHistory';
 import { getNumberLabel, SPORT_LABELS } from '../../../lib/fitness/numberLabels';
 import type { NumberTarget } from '../../../lib/forms/numberForm';
@@ -18,9 +20,7 @@ import { Screen } from '../../ui/Screen';
 import { ScreenHeader } from '../../ui/ScreenHeader';
 import { SectionHeader } from '../../ui/SectionHeader';
 import { Text } from '../../ui/Text';
-import { describeNumber } from '../numberDescriptions';
 import { NumberSheet } from '../NumberSheet';
-import { describeEntry } from './describeEntry';
 import { EntrySheets } from './EntrySheets';
 import { HistorySummary } from './HistorySummary';
 

@@ -3,9 +3,9 @@ import { YStack } from 'tamagui';
 
 import { useUnitSystem } from '../../../hooks/useAthlete';
 import { useToday } from '../../../hooks/useToday';
-import { formatDateRange, formatWeekRange } from '../../../lib/dates/formatDate';
-import { getLastCompletedWeekStart, getWeekEnd } from '../../../lib/dates/weeks';
-import type { TrainingWeek } from '../../../lib/fitness/summarizeFitness';
+import { formatWeekRange } from '../../../lib/dates/formatDate';
+import { getLastCompletedWeekStart } from '../../../lib/dates/weeks';
+import { describeAverage } from '../../../lib/fitness/numberDescriptions';
 import { isLastWeekMissing, listRecentWeeks } from '../../../lib/fitness/trainingPrompts';
 import { getUnit } from '../../../lib/units/quantity';
 import { Banner } from '../../ui/Banner';
@@ -13,13 +13,6 @@ import { SectionHeader } from '../../ui/SectionHeader';
 import { Text } from '../../ui/Text';
 import { WeeklyBars } from '../WeeklyBars';
 import { NumberRow, type SectionProps } from './NumberRow';
-
-function describeAverage(weeks: TrainingWeek[], today: string): string | undefined {
-  const [firstWeek] = weeks;
-  const lastWeek = weeks.at(-1);
-  if (!firstWeek || !lastWeek) return undefined;
-  return `Average of ${formatDateRange(firstWeek.weekStart, getWeekEnd(lastWeek.weekStart), today)}`;
-}
 
 export function TrainingSection(props: SectionProps): ReactElement {
   const { profile, onEdit } = props;

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 
 import { useToday } from '../../../hooks/useToday';
-import { countDaysBetween, toCalendarDate } from '../../../lib/dates/calendarDate';
+import { countDaysSince } from '../../../lib/dates/calendarDate';
 import { formatLastUpdated } from '../../../lib/dates/formatDate';
 import { MAX_FRESH_AGE_DAYS } from '../../../lib/prediction/modelParameters';
 import type { FitnessNumber } from '../../../lib/records';
@@ -11,6 +11,6 @@ export function UpdatedBadge({ entry }: { entry: FitnessNumber | undefined }): R
   const today = useToday();
   if (!entry) return null;
 
-  const isFresh = countDaysBetween(toCalendarDate(entry.enteredAt), today) <= MAX_FRESH_AGE_DAYS;
+  const isFresh = countDaysSince(entry.enteredAt, today) <= MAX_FRESH_AGE_DAYS;
   return <Badge label={formatLastUpdated(entry.enteredAt, today)} tone={isFresh ? 'success' : 'warning'} />;
 }

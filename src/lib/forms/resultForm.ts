@@ -1,6 +1,7 @@
 import type { ResultData } from '../../api/schema.generated';
-import { FINISH_TIME_FIELD } from '../../lib/forms/timeFields';
-import type { ResultInput } from '../../store/resultActions';
+import { FINISH_TIME_FIELD } from './timeFields';
+
+export type ResultInput = Pick<ResultData, 'didFinish' | 'finishSec' | 'effort' | 'note'>;
 
 export interface ResultFormValues {
   outcome: 'finished' | 'didNotFinish';

@@ -1,13 +1,13 @@
-import type { UnitSystem } from '../../../api/schema.generated';
-import { toCalendarDate } from '../../../lib/dates/calendarDate';
-import { formatDateRange, formatShortDate, formatWeekdayDate } from '../../../lib/dates/formatDate';
-import { getWeekEnd } from '../../../lib/dates/weeks';
-import { formatNumberValue } from '../../../lib/fitness/numberLabels';
-import type { FitnessNumber } from '../../../lib/records';
+import type { UnitSystem } from '../../api/schema.generated';
+import { toCalendarDate } from '../dates/calendarDate';
+import { formatDateRange, formatShortDate, formatWeekdayDate } from '../dates/formatDate';
+import { getWeekEnd } from '../dates/weeks';
+import type { FitnessNumber } from '../records';
+import { formatNumberValue } from './numberLabels';
 
 const SOURCE_LABELS: Record<FitnessNumber['source'], string> = { typed: 'Typed', chat: 'From chat' };
 
-export interface EntryTexts {
+interface EntryTexts {
   /** The week, or the day on which the entry was made. */
   date: string;
   source: string;

@@ -1,4 +1,7 @@
-import type { NumberTarget } from '../../lib/forms/numberForm';
+import { formatDateRange } from '../dates/formatDate';
+import { getWeekEnd } from '../dates/weeks';
+import type { NumberTarget } from '../forms/numberForm';
+import type { TrainingWeek } from './summarizeFitness';
 
 export const WEEKS_DESCRIPTION = 'Type 0 for a week off, and leave a week empty if you don’t know.';
 
@@ -22,4 +25,12 @@ export function describeNumber({ kind, sport, weekStart }: NumberTarget): string
     case 'mass':
       return 'Ride predictions use your power for each kilogram. Run predictions don’t use your mass.';
   }
+}
+
+/** "Average of 14 Dec – 10 Jan" for `weeks`, which are oldest first. */
+export function describeAverage(weeks: TrainingWeek[], today: string): string | undefined {
+  const [firstWeek] = weeks;
+  const lastWeek = weeks.at(-1);
+  if (!firstWeek || !lastWeek) return undefined;
+  return `Average of ${formatDateRange(firstWeek.weekStart, getWeekEnd(lastWeek.weekStart), today)}`;
 }
