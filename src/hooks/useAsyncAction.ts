@@ -1,8 +1,7 @@
 import { useMutation } from '@tanstack/react-query';
 import { useRef } from 'react';
 
-import { ApiRequestError } from '../api/ApiRequestError';
-import { useServices } from '../services/ServicesContext';
+import { reportUnexpectedError } from '../sync/runtimeServices';
 
 export interface AsyncAction<Input> {
   /** Ignored while a call is pending, so that a double tap has one effect. */
@@ -12,19 +11,16 @@ export interface AsyncAction<Input> {
   clearError: () => void;
 }
 
-/** Tracks one call of `action` at a time. A failure that is not a refused request is reported as `operation`. */
+/** Tracks one call of `action` at a time. An unexpected failure is reported as `operation`. */
 export function useAsyncAction<Input = void>(
   operation: string,
   action: (input: Input) => Promise<void>,
 ): AsyncAction<Input> {
-  const { crashReporter } = useServices();
   const isRunningRef = useRef(false);
   const { mutate, isPending, error, reset } = useMutation({
     mutationFn: action,
     gcTime: 0,
-    onError: (failure) => {
-      if (!(failure instanceof ApiRequestError)) crashReporter.recordError(failure, operation);
-    },
+    onError: (failure) => reportUnexpectedError(failure, operation),
     onSettled: () => {
       isRunningRef.current = false;
     },

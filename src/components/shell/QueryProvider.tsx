@@ -1,14 +1,16 @@
-import { onlineManager, QueryClient, QueryClientProvider } from '@tanstack/react-query';
+import { onlineManager, QueryCache, QueryClient, QueryClientProvider } from '@tanstack/react-query';
 import { type ReactElement, type ReactNode, useEffect, useState } from 'react';
 
 import { useIsOnline } from '../../hooks/useIsOnline';
 import { useSession } from '../../hooks/useSession';
+import { reportUnexpectedError } from '../../sync/runtimeServices';
 
 const STALE_TIME_MS = 60_000;
 
 /** A request fails at once, online or not, so that its screen can say so and offer a retry. */
 function createQueryClient(): QueryClient {
   return new QueryClient({
+    queryCache: new QueryCache({ onError: (error) => reportUnexpectedError(error, 'query') }),
     defaultOptions: {
       queries: {
         networkMode: 'always',
