@@ -36,7 +36,7 @@ export interface RaceSearch {
 
 type SearchQueryOptions = UseQueryOptions<SearchResponse, Error, SearchResponse, [string, SearchParameters]>;
 
-function buildSearchQuery(parameters: SearchParameters): SearchQueryOptions {
+export function buildSearchQuery(parameters: SearchParameters): SearchQueryOptions {
   return queryOptions({ queryKey: ['search', parameters], queryFn: ({ signal }) => searchRaces(parameters, signal) });
 }
 

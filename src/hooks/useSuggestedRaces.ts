@@ -1,11 +1,11 @@
 import { useQuery } from '@tanstack/react-query';
 
-import { searchRaces } from '../api/endpoints';
 import type { Sport } from '../api/schema.generated';
 import { addCalendarDays } from '../lib/dates/calendarDate';
 import { buildSearchParameters } from '../lib/search/searchFilters';
 import { buildSearchRows, type SearchRow } from '../lib/search/searchRows';
 import { useFitnessSummary } from './useFitness';
+import { buildSearchQuery } from './useRaceSearch';
 import { useSearchContext } from './useSearchFilters';
 
 const SUGGESTION_COUNT = 3;
@@ -26,10 +26,7 @@ export function useSuggestedRaces(sport: Sport): SuggestedRaces {
     ...buildSearchParameters({ sport, query: '' }, home, today),
     dateFrom: addCalendarDays(today, MIN_NOTICE_DAYS),
   };
-  const { data, isLoading } = useQuery({
-    queryKey: ['suggestedRaces', parameters],
-    queryFn: ({ signal }) => searchRaces(parameters, signal),
-  });
+  const { data, isLoading } = useQuery(buildSearchQuery(parameters));
   const rows = buildSearchRows(data?.races ?? [], 'fit', { fitness, home, today }).slice(0, SUGGESTION_COUNT);
   return { rows, isLoading };
 }

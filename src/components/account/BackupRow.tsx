@@ -11,7 +11,7 @@ import type { Tone } from '../../theme/palettes';
 import type { IconName } from '../ui/Icon';
 import { IconTile } from '../ui/IconTile';
 import { ListRow } from '../ui/ListRow';
-import { RowSpinner } from './RowSpinner';
+import { Spinner } from '../ui/Spinner';
 
 const STATE_TILES: Record<BackupState, { icon: IconName; tone: Tone }> = {
   complete: { icon: 'cloud', tone: 'success' },
@@ -35,7 +35,7 @@ export function BackupRow(): ReactElement {
       title={title}
       caption={caption}
       leading={<IconTile {...STATE_TILES[state]} />}
-      trailing={isBusy && <RowSpinner />}
+      trailing={isBusy && <Spinner />}
       actionIcon={isBusy ? undefined : 'refresh-cw'}
       accessibilityLabel={`Back up now, ${title}, ${caption}`}
       onPress={backup.run}

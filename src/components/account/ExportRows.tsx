@@ -10,8 +10,8 @@ import { BottomSheet } from '../ui/BottomSheet';
 import { IconTile } from '../ui/IconTile';
 import { ListRow } from '../ui/ListRow';
 import { SheetContent } from '../ui/SheetContent';
+import { Spinner } from '../ui/Spinner';
 import { Text } from '../ui/Text';
-import { RowSpinner } from './RowSpinner';
 
 export function ExportRows(): ReactElement {
   const [isSheetOpen, setIsSheetOpen] = useState(false);
@@ -22,7 +22,7 @@ export function ExportRows(): ReactElement {
         title="Export everything"
         caption="All your data in one JSON file"
         leading={<IconTile icon="download" />}
-        trailing={isPending && <RowSpinner />}
+        trailing={isPending && <Spinner />}
         actionIcon={isPending ? undefined : 'share'}
         onPress={() => run('json')}
       />

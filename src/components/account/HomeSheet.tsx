@@ -13,9 +13,9 @@ import { BottomSheet } from '../ui/BottomSheet';
 import { IconTile } from '../ui/IconTile';
 import { ListRow } from '../ui/ListRow';
 import { SheetContent } from '../ui/SheetContent';
+import { Spinner } from '../ui/Spinner';
 import { Text } from '../ui/Text';
 import { TextField } from '../ui/TextField';
-import { RowSpinner } from './RowSpinner';
 
 export type Home = Pick<AthleteData, 'homeLat' | 'homeLon' | 'homeCity'>;
 
@@ -109,7 +109,7 @@ function HomeForm({ currentCity, onChoose }: { currentCity?: string; onChoose: (
             title="Use my location"
             caption={location.isPending ? 'Finding you…' : 'Read once, to find races near you'}
             leading={<IconTile icon="navigation" />}
-            trailing={location.isPending && <RowSpinner />}
+            trailing={location.isPending && <Spinner />}
             // The callback of `mutate` is dropped once the sheet has closed, so a late position changes nothing.
             onPress={() => !location.isPending && location.mutate(undefined, { onSuccess: applyLocation })}
           />

@@ -5,6 +5,7 @@ import { formatDurationRange } from '../../lib/units/duration';
 import type { ColorRole } from '../../theme/palettes';
 import { FittedFigure } from '../ui/FittedFigure';
 import { RangeBar } from '../ui/RangeBar';
+import { RowText } from '../ui/RowText';
 import { ScoreRing } from '../ui/ScoreRing';
 import { Text } from '../ui/Text';
 
@@ -50,12 +51,7 @@ export function WelcomeExample(): ReactElement {
           borderTopWidth={index === 0 ? 0 : 1}
           borderColor="divider"
         >
-          <YStack flex={1}>
-            <Text variant="heading">{name}</Text>
-            <Text variant="caption" color="text-secondary">
-              {verdict}
-            </Text>
-          </YStack>
+          <RowText title={name} caption={verdict} />
           <ScoreRing score={score} label="Fit" color={color} />
         </XStack>
       ))}

@@ -8,6 +8,7 @@ import type { ColorRole } from '../../theme/palettes';
 import { space } from '../../theme/tokens';
 import { SummaryCard } from '../ui/Card';
 import { Icon } from '../ui/Icon';
+import { RowText } from '../ui/RowText';
 import { Text } from '../ui/Text';
 import { FREE_MONTHLY_ALERT_LIMIT } from './paywallText';
 
@@ -87,16 +88,7 @@ function FeatureRow({ feature, isHighlighted }: { feature: Feature; isHighlighte
       borderColor="divider"
       backgroundColor={isHighlighted ? 'inset' : 'transparent'}
     >
-      <YStack flex={1}>
-        <Text variant="bodyStrong" color={isHighlighted ? 'accent' : 'text'}>
-          {name}
-        </Text>
-        {detail !== undefined && (
-          <Text variant="caption" color="text-secondary">
-            {detail}
-          </Text>
-        )}
-      </YStack>
+      <RowText title={name} titleColor={isHighlighted ? 'accent' : 'text'} titleVariant="bodyStrong" caption={detail} />
       <AllowanceCell allowance={free} color="text-secondary" width={FREE_COLUMN_WIDTH} />
       <AllowanceCell allowance={season} color="accent" width={SEASON_COLUMN_WIDTH} />
     </XStack>

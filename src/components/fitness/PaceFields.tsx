@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { XStack, YStack } from 'tamagui';
+import { YStack } from 'tamagui';
 
 import { useUnitSystem } from '../../hooks/useAthlete';
 import type { NumberForm } from '../../hooks/useNumberForm';
@@ -11,7 +11,7 @@ import { FINISH_TIME_FIELD } from '../../lib/forms/timeFields';
 import { formatPaceWithUnit } from '../../lib/units/pace';
 import { Button } from '../ui/Button';
 import { Chip } from '../ui/Chip';
-import { Text } from '../ui/Text';
+import { ChipGroup } from '../ui/ChipGroup';
 import { NumberField } from './NumberField';
 
 const DISTANCE_LABELS = [...STANDARD_RUN_DISTANCES.map(({ label }) => label), OTHER_DISTANCE_LABEL];
@@ -21,20 +21,17 @@ function RecentRaceFields({ form }: { form: NumberForm }): ReactElement {
   const paceSecPerKm = form.edits[0]?.value;
   return (
     <YStack gap="md">
-      <YStack>
-        <Text variant="captionStrong">A recent flat race or all-out run</Text>
-        <XStack role="radiogroup" aria-label="Recent race" flexWrap="wrap" columnGap="xs">
-          {DISTANCE_LABELS.map((label) => (
-            <Chip
-              key={label}
-              role="radio"
-              label={label}
-              isSelected={form.texts.raceChoice === label}
-              onPress={() => form.setText('raceChoice', label)}
-            />
-          ))}
-        </XStack>
-      </YStack>
+      <ChipGroup title="A recent flat race or all-out run" label="Recent race" columnGap="xs">
+        {DISTANCE_LABELS.map((label) => (
+          <Chip
+            key={label}
+            role="radio"
+            label={label}
+            isSelected={form.texts.raceChoice === label}
+            onPress={() => form.setText('raceChoice', label)}
+          />
+        ))}
+      </ChipGroup>
       {form.texts.raceChoice === OTHER_DISTANCE_LABEL && (
         <NumberField
           form={form}

@@ -10,12 +10,13 @@ import { getReadinessTargets, listReadinessGains, type ReadinessGain } from '../
 import { shouldOfferStillCorrect } from '../../lib/fitness/trainingPrompts';
 import { formatQuantityParts, formatWholeDistance } from '../../lib/units/quantity';
 import { NumberSheet } from '../fitness/NumberSheet';
+import { Figure } from '../ui/Figure';
 import { Icon } from '../ui/Icon';
-import { joinUnbroken } from '../ui/joinUnbroken';
 import { ListRow } from '../ui/ListRow';
 import { ProgressBar } from '../ui/ProgressBar';
 import { Text } from '../ui/Text';
 import { Touchable } from '../ui/Touchable';
+import { joinUnbroken } from '../ui/joinUnbroken';
 
 /** A smaller gain would ask for an update on the day after each one. */
 const MIN_FRESHNESS_POINTS = 3;
@@ -94,12 +95,7 @@ function TargetCell({ label, currentKm, targetKm, gain, onPress }: TargetCellPro
           </Text>
           <Icon name="edit-2" color="accent" size={14} />
         </XStack>
-        <XStack alignItems="baseline" flexWrap="wrap" columnGap="xs">
-          <Text variant="numeral">{value}</Text>
-          <Text variant="caption" color="text-secondary">
-            {suffix}
-          </Text>
-        </XStack>
+        <Figure value={value} unit={suffix} />
         <ProgressBar fraction={currentKm / targetKm} label={label} color="success" />
         <Text variant="small" color="text-secondary" marginTop="xs">
           {joinUnbroken(outlook, ' ')}

@@ -5,9 +5,9 @@ import { useToday } from '../../hooks/useToday';
 import { describeScheduleEntry, isRaceDay } from '../../lib/plan/describeSchedule';
 import { countBlockDays } from '../../lib/plan/planBlocks';
 import type { ScheduleEntry } from '../../lib/plan/seasonSchedule';
+import { Figure } from '../ui/Figure';
 import { Icon } from '../ui/Icon';
 import { ListRow } from '../ui/ListRow';
-import { Text } from '../ui/Text';
 import { openTarget } from './TargetRow';
 import { ENTRY_APPEARANCE } from './entryAppearance';
 
@@ -48,13 +48,6 @@ function PlanEntryRow({ entry }: { entry: ScheduleEntry }): ReactElement {
       <YStack width={6} borderRadius="full" backgroundColor={color} />
     </XStack>
   );
-  const length = (
-    <XStack alignItems="baseline" gap="xs">
-      <Text variant="subtitle">{dayCount}</Text>
-      <Text variant="caption" color="text-secondary">
-        {dayCount === 1 ? 'day' : 'days'}
-      </Text>
-    </XStack>
-  );
+  const length = <Figure value={String(dayCount)} unit={dayCount === 1 ? 'day' : 'days'} variant="subtitle" />;
   return <ListRow {...text} titleVariant="heading" leading={marker} trailing={length} />;
 }

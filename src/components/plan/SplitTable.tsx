@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { YStack } from 'tamagui';
 
-import type { Race } from '../../api/schema.generated';
+import type { Sport } from '../../api/schema.generated';
 import { useUnitSystem } from '../../hooks/useAthlete';
 import type { Split } from '../../lib/plan/splits';
 import { formatDuration } from '../../lib/units/duration';
@@ -13,7 +13,7 @@ import { Text } from '../ui/Text';
 const THIRD_NAMES = ['First', 'Middle', 'Last'];
 
 /** Each third's time and pace, and the time on the clock at its end. */
-export function SplitTable({ sport, splits }: { sport: Race['sport']; splits: Split[] }): ReactElement {
+export function SplitTable({ sport, splits }: { sport: Sport; splits: Split[] }): ReactElement {
   const unitSystem = useUnitSystem();
   return (
     <YStack>

@@ -6,15 +6,15 @@ import { useUnitSystem } from '../../hooks/useAthlete';
 import { useOpenRace } from '../../hooks/useRaceDetail';
 import { useToday } from '../../hooks/useToday';
 import { formatRaceDate, formatShortRaceDate } from '../../lib/dates/formatDate';
-import { FIT_LABELS, getFitLevel, getRowWarning } from '../../lib/prediction/predictionLabels';
 import type { Prediction } from '../../lib/prediction/predictRace';
-import { formatDurationRange } from '../../lib/units/duration';
+import { FIT_LABELS, formatRowRange, getFitLevel, getRowWarning } from '../../lib/prediction/predictionLabels';
 import { formatDistance, formatElevation, formatWholeDistance } from '../../lib/units/quantity';
-import { Badge, type BadgeProps } from '../ui/Badge';
-import { joinUnbroken } from '../ui/joinUnbroken';
+import type { BadgeProps } from '../ui/Badge';
 import { Text } from '../ui/Text';
 import { Touchable } from '../ui/Touchable';
+import { joinUnbroken } from '../ui/joinUnbroken';
 import { FitRing } from './FitRing';
+import { RangeLine } from './RangeLine';
 
 interface RaceRowProps {
   race: Race;
@@ -49,7 +49,7 @@ export function RaceRow({ race, prediction, travelKm, badge }: RaceRowProps): Re
   const distance = formatDistance(race.distanceKm, unitSystem);
   const gain = formatElevation(race.gainM, unitSystem);
   const location = travelKm === undefined ? race.city : describeTravel(travelKm, unitSystem);
-  const range = prediction ? formatDurationRange(prediction) : 'Add numbers to predict';
+  const range = formatRowRange(prediction);
   const badges = listBadges(prediction, badge);
   const facts = [formatShortRaceDate(race, today), distance, `↑ ${gain}`, location];
   const spokenFacts = [
@@ -82,18 +82,7 @@ export function RaceRow({ race, prediction, travelKm, badge }: RaceRowProps): Re
           <Text variant="caption" color="text-secondary">
             {joinUnbroken(facts, ' · ')}
           </Text>
-          <XStack flexWrap="wrap" alignItems="center" gap="xs">
-            <Text
-              variant={prediction ? 'captionStrong' : 'caption'}
-              color={prediction ? 'text' : 'text-secondary'}
-              flexGrow={1}
-            >
-              {range}
-            </Text>
-            {badges.map((badgeProps) => (
-              <Badge key={badgeProps.label} {...badgeProps} />
-            ))}
-          </XStack>
+          <RangeLine text={range} hasRange={prediction !== undefined} badges={badges} />
         </YStack>
       </XStack>
     </Touchable>

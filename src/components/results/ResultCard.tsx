@@ -2,6 +2,7 @@ import { type ReactElement, useState } from 'react';
 import { XStack } from 'tamagui';
 
 import { shouldPromptForResult, type TrackedRaceView } from '../../lib/tracking/trackedRaceView';
+import { space } from '../../theme/tokens';
 import { Card } from '../ui/Card';
 import { IconButton } from '../ui/IconButton';
 import { Text } from '../ui/Text';
@@ -17,7 +18,7 @@ export function ResultCard({ view }: { view: TrackedRaceView }): ReactElement {
     <>
       {result && (
         <Card paddingTop="xs" gap={0}>
-          <XStack alignItems="center" justifyContent="space-between" marginRight={-12}>
+          <XStack alignItems="center" justifyContent="space-between" marginRight={-space.md}>
             <Text variant="overline" color="accent" role="heading" aria-level={2}>
               Your result
             </Text>

@@ -8,6 +8,7 @@ import { MAX_NOTE_LENGTH } from '../../lib/forms/textFields';
 import type { TrackedRaceView } from '../../lib/tracking/trackedRaceView';
 import { Banner } from '../ui/Banner';
 import { Button } from '../ui/Button';
+import { ConfirmContent } from '../ui/ConfirmContent';
 import { FormTextField } from '../ui/FormTextField';
 import { SegmentedControl } from '../ui/SegmentedControl';
 import { SheetContent } from '../ui/SheetContent';
@@ -46,16 +47,15 @@ export function ResultForm({ view, saveError, onSave, onDelete, onDrop }: Result
 
   if (isConfirmingDelete) {
     return (
-      <SheetContent
+      <ConfirmContent
         title="Delete this result?"
-        description={`This also drops ${race.name} from your races and your track record. It can’t be undone.`}
+        message={`This also drops ${race.name} from your races and your track record. It can’t be undone.`}
         hasUnsavedChanges={isDirty}
-        footer={
-          <>
-            <Button label="Keep it" variant="soft" flex={1} onPress={() => setIsConfirmingDelete(false)} />
-            <Button label="Delete" variant="danger" flex={1} onPress={onDelete} />
-          </>
-        }
+        confirmLabel="Delete"
+        cancelLabel="Keep it"
+        isDestructive
+        onConfirm={onDelete}
+        onCancel={() => setIsConfirmingDelete(false)}
       />
     );
   }

@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { XStack, YStack } from 'tamagui';
+import { XStack } from 'tamagui';
 
 import { useToday } from '../../hooks/useToday';
 import { countDaysBetween } from '../../lib/dates/calendarDate';
@@ -9,7 +9,7 @@ import { formatDurationRange } from '../../lib/units/duration';
 import { Button } from '../ui/Button';
 import { Card } from '../ui/Card';
 import { IconTile } from '../ui/IconTile';
-import { Text } from '../ui/Text';
+import { RowText } from '../ui/RowText';
 
 interface ResultPromptProps {
   view: TrackedRaceView;
@@ -25,12 +25,10 @@ export function ResultPrompt({ view, title, onLogResult }: ResultPromptProps): R
     <Card>
       <XStack gap="md">
         <IconTile icon="flag" tone="success" />
-        <YStack flex={1}>
-          <Text variant="heading">{title}</Text>
-          <Text variant="caption" color="text-secondary">
-            {prediction ? `${timing}. We predicted ${formatDurationRange(prediction)}.` : `${timing}.`}
-          </Text>
-        </YStack>
+        <RowText
+          title={title}
+          caption={prediction ? `${timing}. We predicted ${formatDurationRange(prediction)}.` : `${timing}.`}
+        />
       </XStack>
       <LogResultButton view={view} onLogResult={onLogResult} />
     </Card>

@@ -1,5 +1,4 @@
 import type { ReactElement } from 'react';
-import { XStack, YStack } from 'tamagui';
 
 import type { DistanceBand, Sport, SurfaceKind } from '../../api/schema.generated';
 import { useUnitSystem } from '../../hooks/useAthlete';
@@ -8,8 +7,8 @@ import { listTravelLimitsKm } from '../../lib/search/searchFilters';
 import { SURFACE_KINDS, SURFACE_LABELS } from '../../lib/search/surface';
 import { formatWholeDistance } from '../../lib/units/quantity';
 import { Chip } from '../ui/Chip';
+import { ChipGroup } from '../ui/ChipGroup';
 import { SelectField } from '../ui/SelectField';
-import { Text } from '../ui/Text';
 
 /** An undefined value matches every race. */
 interface FilterFieldProps<Value> {
@@ -54,19 +53,16 @@ export function TravelLimitField({ value, onChange }: FilterFieldProps<number>):
   // A default or a limit set in other units is not one of the round choices.
   const limitsKm = [...new Set([...listTravelLimitsKm(unitSystem), ...(value === undefined ? [] : [value])])];
   return (
-    <YStack>
-      <Text variant="captionStrong">How far will you travel?</Text>
-      <XStack role="radiogroup" aria-label="Travel limit" flexWrap="wrap" columnGap="sm">
-        {[...limitsKm.sort((first, second) => first - second), undefined].map((limitKm) => (
-          <Chip
-            key={limitKm ?? 'anywhere'}
-            role="radio"
-            label={limitKm === undefined ? 'Anywhere' : formatWholeDistance(limitKm, unitSystem)}
-            isSelected={limitKm === value}
-            onPress={() => onChange(limitKm)}
-          />
-        ))}
-      </XStack>
-    </YStack>
+    <ChipGroup title="How far will you travel?" label="Travel limit">
+      {[...limitsKm.sort((first, second) => first - second), undefined].map((limitKm) => (
+        <Chip
+          key={limitKm ?? 'anywhere'}
+          role="radio"
+          label={limitKm === undefined ? 'Anywhere' : formatWholeDistance(limitKm, unitSystem)}
+          isSelected={limitKm === value}
+          onPress={() => onChange(limitKm)}
+        />
+      ))}
+    </ChipGroup>
   );
 }

@@ -5,6 +5,7 @@ import { useToday } from '../../hooks/useToday';
 import { addCalendarMonths } from '../../lib/dates/calendarDate';
 import { type DateSelection, describeSelection, extendSelection } from '../../lib/search/dateSelection';
 import type { SearchFilters } from '../../lib/search/searchFilters';
+import { space } from '../../theme/tokens';
 import { Button } from '../ui/Button';
 import { Chip } from '../ui/Chip';
 import { type DayMark, MonthCalendar } from '../ui/MonthCalendar';
@@ -38,7 +39,7 @@ export function DateWindowForm({ dateWindow, onApply }: DateWindowFormProps): Re
   );
   return (
     <SheetContent title="Dates" description={describeSelection(selection, today)} footer={footer}>
-      <XStack role="radiogroup" aria-label="Quick choices" flexWrap="wrap" columnGap="sm" marginVertical={-8}>
+      <XStack role="radiogroup" aria-label="Quick choices" flexWrap="wrap" columnGap="sm" marginVertical={-space.sm}>
         {PRESET_MONTH_COUNTS.map((monthCount) => {
           const end = addCalendarMonths(today, monthCount);
           return (

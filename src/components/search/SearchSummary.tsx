@@ -1,5 +1,4 @@
 import type { ReactElement } from 'react';
-import { ActivityIndicator } from 'react-native';
 import { XStack, YStack } from 'tamagui';
 
 import type { Sport } from '../../api/schema.generated';
@@ -7,10 +6,10 @@ import { useFitnessSummary } from '../../hooks/useFitness';
 import type { RaceSearch } from '../../hooks/useRaceSearch';
 import type { SortOrder } from '../../lib/search/searchRows';
 import { formatCount, formatDecimal } from '../../lib/units/decimal';
-import { usePalette } from '../../theme/usePalette';
 import { MissingNumbersCard } from '../fitness/MissingNumbersCard';
 import { Banner } from '../ui/Banner';
 import { Icon } from '../ui/Icon';
+import { Spinner } from '../ui/Spinner';
 import { Text } from '../ui/Text';
 import { Touchable } from '../ui/Touchable';
 
@@ -30,7 +29,7 @@ interface SearchSummaryProps {
 export function SearchSummary({ search, sport, onCreateAlert }: SearchSummaryProps): ReactElement {
   const { status, rows, sortOrder, isTruncated, retry } = search;
   const hasNumbers = useFitnessSummary(sport) !== undefined;
-  const palette = usePalette();
+
   if (rows.length === 0) return <YStack height="md" />;
 
   if (status === 'offline') {
@@ -67,7 +66,7 @@ export function SearchSummary({ search, sport, onCreateAlert }: SearchSummaryPro
         <Text variant="caption" color="text-secondary" flex={1} paddingVertical="sm" aria-live="polite">
           {formatCount(rows.length, 'race')}, {order}
         </Text>
-        {status === 'updating' && <ActivityIndicator color={palette.accent} aria-label="Searching" />}
+        {status === 'updating' && <Spinner label="Searching" />}
         <Touchable aria-label="Alert me about races like these" onPress={onCreateAlert}>
           <XStack alignItems="center" gap="xs">
             <Icon name="plus" color="accent" size={14} />

@@ -5,10 +5,10 @@ import { useUnitSystem } from '../../hooks/useAthlete';
 import { useOpenRace } from '../../hooks/useRaceDetail';
 import { useToday } from '../../hooks/useToday';
 import { formatCountdown, formatRaceDate } from '../../lib/dates/formatDate';
+import { formatRowRange } from '../../lib/prediction/predictionLabels';
 import type { TrackedRaceView } from '../../lib/tracking/trackedRaceView';
-import { formatDurationRange } from '../../lib/units/duration';
 import { formatDistance } from '../../lib/units/quantity';
-import { Badge } from '../ui/Badge';
+import { RangeLine } from '../race/RangeLine';
 import { Text } from '../ui/Text';
 import { Touchable } from '../ui/Touchable';
 import { DateTile } from './DateTile';
@@ -31,8 +31,7 @@ export function TrackedRaceRow({ view, isCompact = false }: TrackedRaceRowProps)
   const distance = formatDistance(race.distanceKm, unitSystem);
   const countdown = `${formatCountdown(race.date, today)}${race.isEstimated ? ' (expected)' : ''}`;
   const hasRange = prediction !== undefined && !race.isCancelled;
-  const missingRangeText = race.isCancelled ? 'Not going ahead' : 'Add numbers to predict';
-  const range = hasRange ? formatDurationRange(prediction) : missingRangeText;
+  const range = race.isCancelled ? 'Not going ahead' : formatRowRange(prediction);
   const facts = [distance, race.isCancelled ? race.city : countdown].filter(Boolean);
   const spokenFacts = [race.name, formatRaceDate(race, today), distance, range, ...badges.map(({ label }) => label)];
 
@@ -49,20 +48,7 @@ export function TrackedRaceRow({ view, isCompact = false }: TrackedRaceRowProps)
               {facts.join(' · ')}
             </Text>
           )}
-          <XStack flexWrap="wrap" alignItems="center" gap="xs">
-            <Text
-              variant={hasRange ? 'captionStrong' : 'caption'}
-              color={hasRange ? 'text' : 'text-secondary'}
-              flexGrow={1}
-            >
-              {range}
-            </Text>
-            <XStack flexShrink={1} flexWrap="wrap" gap="xs">
-              {badges.map((badge) => (
-                <Badge key={badge.label} {...badge} />
-              ))}
-            </XStack>
-          </XStack>
+          <RangeLine text={range} hasRange={hasRange} badges={badges} />
         </YStack>
       </XStack>
     </Touchable>

@@ -1,8 +1,9 @@
 import type { ReactElement, ReactNode } from 'react';
-import { XStack, YStack } from 'tamagui';
+import { XStack } from 'tamagui';
 
 import type { ColorRole } from '../../theme/palettes';
 import { Icon, type IconName } from './Icon';
+import { RowText } from './RowText';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 
@@ -37,16 +38,7 @@ export function ListRow(props: ListRowProps): ReactElement {
       borderColor="divider"
     >
       {props.leading}
-      <YStack flex={1}>
-        <Text variant={titleVariant} color={titleColor}>
-          {title}
-        </Text>
-        {caption !== undefined && (
-          <Text variant="caption" color="text-secondary">
-            {caption}
-          </Text>
-        )}
-      </YStack>
+      <RowText title={title} titleColor={titleColor} titleVariant={titleVariant} caption={caption} />
       {value !== undefined && <Text variant="heading">{value}</Text>}
       {props.trailing}
       {onPress && actionIcon && (

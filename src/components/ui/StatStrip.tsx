@@ -1,6 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
 import { XStack, YStack } from 'tamagui';
 
+import { Figure } from './Figure';
 import { Text } from './Text';
 
 export interface Stat {
@@ -29,14 +30,7 @@ export function StatStrip({ stats }: { stats: Stat[] }): ReactElement {
           <Text variant="label" color="text-secondary">
             {label}
           </Text>
-          <XStack alignItems="baseline" flexWrap="wrap" columnGap="xs">
-            <Text variant="numeral">{value}</Text>
-            {unit !== undefined && (
-              <Text variant="caption" color="text-secondary">
-                {unit}
-              </Text>
-            )}
-          </XStack>
+          <Figure value={value} unit={unit} />
           {footer}
         </YStack>
       ))}

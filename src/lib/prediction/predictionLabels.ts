@@ -1,5 +1,5 @@
 import type { Limiter } from '../../api/schema.generated';
-import { formatHoursAndMinutes } from '../units/duration';
+import { formatDurationRange, formatHoursAndMinutes } from '../units/duration';
 import type { Prediction } from './predictRace';
 
 const MIN_GOOD_FIT_SCORE = 80;
@@ -33,4 +33,9 @@ export function getRowWarning(prediction: Prediction): { kind: 'cutoff' | 'conse
   if (breakdown.isCutoffAtRisk) return { kind: 'cutoff', label: 'Cutoff at risk' };
   if (conservativeSec <= MAX_UNFLAGGED_CONSERVATIVE_RATIO * midSec) return undefined;
   return { kind: 'conservative', label: `Allow ${formatHoursAndMinutes(conservativeSec)}` };
+}
+
+/** The range that a race row shows, or what it needs for one. */
+export function formatRowRange(prediction: Prediction | undefined): string {
+  return prediction ? formatDurationRange(prediction) : 'Add numbers to predict';
 }
