@@ -1,9 +1,10 @@
 import type { ReactElement, ReactNode } from 'react';
-import { KeyboardAvoidingView, ScrollView } from 'react-native';
+import { ScrollView } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { YStack } from 'tamagui';
 
 import { useKeyboardHeight } from '../../hooks/useKeyboardHeight';
+import { useScrollToFocusedInput } from '../../hooks/useScrollToFocusedInput';
 import { space } from '../../theme/tokens';
 
 interface ScreenProps {
@@ -21,29 +22,28 @@ interface ScreenProps {
 /** The frame of every screen. It applies each safe-area inset once and keeps clear of the keyboard. */
 export function Screen({ isTab = false, isScrollable = true, header, footer, children }: ScreenProps): ReactElement {
   const insets = useSafeAreaInsets();
-  const isKeyboardOpen = useKeyboardHeight() > 0;
-  const bottomInset = isTab || isKeyboardOpen ? 0 : insets.bottom;
+  const bottomInset = Math.max(useKeyboardHeight(), isTab ? 0 : insets.bottom);
+  const scrollProps = useScrollToFocusedInput();
   return (
-    <KeyboardAvoidingView behavior="padding" style={{ flex: 1 }}>
-      <YStack role="main" flex={1} paddingTop={insets.top} paddingBottom={bottomInset} backgroundColor="background">
-        {header}
-        {isScrollable ? (
-          <ScrollView
-            keyboardShouldPersistTaps="handled"
-            tabIndex={0}
-            contentContainerStyle={{ flexGrow: 1, paddingBottom: space.xl }}
-          >
-            {children}
-          </ScrollView>
-        ) : (
-          <YStack flex={1}>{children}</YStack>
-        )}
-        {footer && (
-          <YStack paddingHorizontal="gutter" paddingVertical="md" gap="sm" borderTopWidth={1} borderColor="divider">
-            {footer}
-          </YStack>
-        )}
-      </YStack>
-    </KeyboardAvoidingView>
+    <YStack role="main" flex={1} paddingTop={insets.top} paddingBottom={bottomInset} backgroundColor="background">
+      {header}
+      {isScrollable ? (
+        <ScrollView
+          {...scrollProps}
+          keyboardShouldPersistTaps="handled"
+          tabIndex={0}
+          contentContainerStyle={{ flexGrow: 1, paddingBottom: space.xl }}
+        >
+          {children}
+        </ScrollView>
+      ) : (
+        <YStack flex={1}>{children}</YStack>
+      )}
+      {footer && (
+        <YStack paddingHorizontal="gutter" paddingVertical="md" gap="sm" borderTopWidth={1} borderColor="divider">
+          {footer}
+        </YStack>
+      )}
+    </YStack>
   );
 }
