@@ -94,7 +94,6 @@ export function MonthCalendar({ getDayMark, onSelectDate, ...calendarProps }: Mo
     <Calendar
       firstDay={MONDAY}
       hideExtraDays
-      enableSwipeMonths
       dayComponent={renderDay}
       customHeader={MonthHeader}
       style={{ paddingLeft: 0, paddingRight: 0 }}

@@ -1,5 +1,6 @@
 import { Picker } from '@react-native-picker/picker';
 import type { ReactElement } from 'react';
+import { Platform, View } from 'react-native';
 import { YStack } from 'tamagui';
 
 import { fontFamilies, size, space, textStyles } from '../../theme/tokens';
@@ -8,6 +9,11 @@ import type { Option } from './SegmentedControl';
 import { Text } from './Text';
 
 const IOS_WHEEL_HEIGHT = 132;
+
+/** The wheel claims its touches. Otherwise turning it would also drag the surrounding sheet. */
+const WHEEL_RESPONDER_PROPS = Platform.select({
+  ios: { onStartShouldSetResponder: () => true, onResponderTerminationRequest: () => false },
+});
 
 interface SelectFieldProps<Value extends string> {
   label: string;
@@ -21,6 +27,7 @@ export function SelectField<Value extends string>(props: SelectFieldProps<Value>
   const { label, options, value, onChange } = props;
   const palette = usePalette();
   const textStyle = { color: palette.text, fontFamily: fontFamilies.body, fontSize: textStyles.body.fontSize };
+  const androidItemStyle = { color: palette.text, backgroundColor: palette.surface, fontSize: textStyle.fontSize };
   return (
     <YStack gap="xs">
       <Text variant="captionStrong" aria-hidden>
@@ -33,25 +40,27 @@ export function SelectField<Value extends string>(props: SelectFieldProps<Value>
         borderColor="input-border"
         backgroundColor="surface"
       >
-        <Picker
-          accessibilityLabel={label}
-          prompt={label}
-          selectedValue={value}
-          onValueChange={(selectedValue) => onChange(selectedValue)}
-          dropdownIconColor={palette.text}
-          style={{
-            ...textStyle,
-            minHeight: size.control,
-            paddingHorizontal: space.xs,
-            borderWidth: 0,
-            backgroundColor: palette.surface,
-          }}
-          itemStyle={{ ...textStyle, height: IOS_WHEEL_HEIGHT }}
-        >
-          {options.map((option) => (
-            <Picker.Item key={option.value} {...option} />
-          ))}
-        </Picker>
+        <View {...WHEEL_RESPONDER_PROPS}>
+          <Picker
+            accessibilityLabel={label}
+            prompt={label}
+            selectedValue={value}
+            onValueChange={(selectedValue) => onChange(selectedValue)}
+            dropdownIconColor={palette.text}
+            style={{
+              ...textStyle,
+              minHeight: size.control,
+              paddingHorizontal: space.xs,
+              borderWidth: 0,
+              backgroundColor: palette.surface,
+            }}
+            itemStyle={{ ...textStyle, height: IOS_WHEEL_HEIGHT }}
+          >
+            {options.map((option) => (
+              <Picker.Item key={option.value} {...option} style={androidItemStyle} />
+            ))}
+          </Picker>
+        </View>
       </YStack>
     </YStack>
   );
