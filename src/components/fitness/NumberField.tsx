@@ -24,7 +24,6 @@ export function NumberField({ form, input, ...textProps }: NumberFieldProps): Re
       unit={field.unit || undefined}
       keyboardType={field.keyboardType}
       mask={field.mask}
-      returnKeyType="done"
       selectTextOnFocus={storedValue !== undefined}
       isNumeral
       {...textProps}

@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { XStack, YStack } from 'tamagui';
 
+import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { type Tone, toneColors } from '../../theme/palettes';
 import { space } from '../../theme/tokens';
 import { Icon, type IconName } from './Icon';
@@ -23,10 +24,12 @@ interface BannerProps {
 /** A tinted note: a prompt, a warning, or with the danger tone an error that screen readers announce. */
 export function Banner({ icon, tone = 'accent', title, message, actions = [] }: BannerProps): ReactElement {
   const { foreground, background } = toneColors[tone];
+  const isError = tone === 'danger';
+  useAnnouncement(isError ? [title, message].filter(Boolean).join('. ') : undefined);
   return (
     <XStack
-      role={tone === 'danger' ? 'alert' : undefined}
-      aria-live="polite"
+      role={isError ? 'alert' : undefined}
+      aria-live={isError ? undefined : 'polite'}
       padding="md"
       paddingBottom={actions.length > 0 ? 0 : 'md'}
       gap="md"

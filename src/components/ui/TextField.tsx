@@ -3,6 +3,7 @@ import { TextInput, type TextInputProps } from 'react-native';
 import MaskInput, { type Mask } from 'react-native-mask-input';
 import { XStack, YStack } from 'tamagui';
 
+import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { fontFamilies, MAX_HEADING_FONT_SCALE, size, space, textStyles } from '../../theme/tokens';
 import { usePalette } from '../../theme/usePalette';
 import { Icon, type IconName } from './Icon';
@@ -35,6 +36,8 @@ export function TextField(props: TextFieldProps): ReactElement {
   const restingBorderColor = isFocused ? 'accent' : 'input-border';
 
   const inputProps: TextInputProps = {
+    // An iOS number pad has no return key. `returnKeyType` adds a bar with a Done button.
+    returnKeyType: rest.keyboardType?.endsWith('-pad') ? 'done' : undefined,
     ...rest,
     'aria-label': label,
     accessibilityHint: error ?? hint,
@@ -95,9 +98,10 @@ export function TextField(props: TextFieldProps): ReactElement {
 
 /** The line below a field: its error, or else its hint. */
 export function FieldMessage({ error, hint }: { error?: string; hint?: string }): ReactElement | null {
+  useAnnouncement(error);
   if (error) {
     return (
-      <Text variant="caption" color="danger" role="alert" aria-live="polite">
+      <Text variant="caption" color="danger" role="alert">
         {error}
       </Text>
     );

@@ -14,7 +14,8 @@ import { Touchable } from './Touchable';
 function ToastCard({ toast, index, handleClose }: ToastItemRenderProps): ReactElement {
   const { message, action } = toast.data as ToastData;
   return (
-    <Toast.Item toast={toast} index={index}>
+    // VoiceOver cannot reach the action of an accessible item, which is Tamagui's default.
+    <Toast.Item toast={toast} index={index} accessible={false}>
       <Theme name="summary">
         <XStack
           minHeight={size.control}
@@ -62,7 +63,7 @@ export function ToastHost(): ReactElement {
   };
   return (
     <Toast position={isKeyboardOpen || isOnChat ? 'top-center' : 'bottom-center'} visibleToasts={1}>
-      <Toast.Viewport offset={offset}>
+      <Toast.Viewport offset={offset} aria-label="Notifications">
         <Toast.List renderItem={(props) => <ToastCard {...props} />} />
       </Toast.Viewport>
     </Toast>
