@@ -2,9 +2,9 @@ import { useLocalSearchParams } from 'expo-router';
 import type { ReactElement } from 'react';
 
 import { OfferScreen } from '../components/billing/OfferScreen';
-import { getPaywallText } from '../components/billing/paywallText';
 import { SubscribedScreen } from '../components/billing/SubscribedScreen';
-import { goBack } from '../components/ui/BackBar';
+import { getPaywallText } from '../components/billing/paywallText';
+import { goBack } from '../hooks/navigation';
 import { usePaywallCompletion } from '../hooks/usePaywallCompletion';
 import { useTier } from '../hooks/useTier';
 

@@ -5,14 +5,15 @@ import { AccessibilityInfo } from 'react-native';
 const TOAST_DURATION_MS = 3000;
 const ACTION_TOAST_DURATION_MS = 6000;
 
-interface ToastAction {
+/** A labelled button of a toast, a banner or an empty state. */
+export interface Action {
   label: string;
   onPress: () => void;
 }
 
-export type ToastData = { message: string; action?: ToastAction };
+export type ToastData = { message: string; action?: Action };
 
-function showToast(type: 'success' | 'error', message: string, action?: ToastAction): void {
+function showToast(type: 'success' | 'error', message: string, action?: Action): void {
   void notificationAsync(type === 'success' ? NotificationFeedbackType.Success : NotificationFeedbackType.Error);
   AccessibilityInfo.announceForAccessibility(message);
   toast.dismiss();
@@ -22,12 +23,17 @@ function showToast(type: 'success' | 'error', message: string, action?: ToastAct
   });
 }
 
-/** Confirms a completed action with a haptic and a toast. Pass an Undo action where it can be undone. */
-export function showSuccess(message: string, action?: ToastAction): void {
+/** Confirms a completed action with a haptic and a toast.  */
+export function showSuccess(message: string, action?: Action): void {
   showToast('success', message, action);
 }
 
+/** Like `showSuccess`, with an Undo button. Without `undo` nothing has changed, so it shows nothing. */
+export function showUndoableSuccess(message: string, undo: (() => void) | undefined): void {
+  if (undo) showSuccess(message, { label: 'Undo', onPress: undo });
+}
+
 /** Reports a failed action that has no form or screen to show its error in. */
-export function showFailure(message: string, action?: ToastAction): void {
+export function showFailure(message: string, action?: Action): void {
   showToast('error', message, action);
 }

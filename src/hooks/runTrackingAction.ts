@@ -1,5 +1,5 @@
 import type { TrackingOutcome } from '../store/commitTrackedRace';
-import { showFailure, showSuccess } from './feedback';
+import { showFailure, showUndoableSuccess } from './feedback';
 import { openPaywall } from './openPaywall';
 
 /**
@@ -18,6 +18,6 @@ export function runTrackingAction(action: () => TrackingOutcome, successMessage?
     });
   }
   if (outcome.status === 'done' && successMessage !== undefined) {
-    showSuccess(successMessage, { label: 'Undo', onPress: () => runTrackingAction(outcome.undo) });
+    showUndoableSuccess(successMessage, () => runTrackingAction(outcome.undo));
   }
 }

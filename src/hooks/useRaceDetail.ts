@@ -1,9 +1,9 @@
 import { useQuery, useQueryClient } from '@tanstack/react-query';
-import { router } from 'expo-router';
 
 import { fetchRace } from '../api/endpoints';
 import type { Race, RaceDetail } from '../api/schema.generated';
 import { updateCachedRace } from '../store/raceStore';
+import { openRaceDetail } from './navigation';
 import { useCachedRace } from './useTrackedRaces';
 
 function getRaceQueryKey(raceId: string): string[] {
@@ -37,6 +37,6 @@ export function useOpenRace(): (race: Race) => void {
   return (race) => {
     const queryKey = getRaceQueryKey(race.id);
     if (queryClient.getQueryData(queryKey) === undefined) queryClient.setQueryData(queryKey, race, { updatedAt: 0 });
-    router.navigate({ pathname: '/race/[raceId]', params: { raceId: race.id } });
+    openRaceDetail(race.id);
   };
 }

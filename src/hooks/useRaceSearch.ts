@@ -108,8 +108,8 @@ export function useEmptySearchRemedy(filters: SearchFilters): EmptySearchRemedy 
 
   async function findRemedy(): Promise<EmptySearchRemedy | null> {
     const sport = filters.sport === 'run' ? 'ride' : 'run';
-    const isOtherSportWorthTrying = filters.query.trim() !== '' && filters.band === undefined;
-    if (isOtherSportWorthTrying && (await hasMatches(changeSearchSport(filters, sport))))
+    const shouldTryOtherSport = filters.query.trim() !== '' && filters.band === undefined;
+    if (shouldTryOtherSport && (await hasMatches(changeSearchSport(filters, sport))))
       return { kind: 'otherSport', sport };
 
     const filter = await findFilterToRemove(filters, context, hasMatches);

@@ -1,7 +1,7 @@
 import { type ReactElement, type ReactNode, useState } from 'react';
 import { YStack } from 'tamagui';
 
-import { showSuccess } from '../../hooks/feedback';
+import { showUndoableSuccess } from '../../hooks/feedback';
 import { useAthlete } from '../../hooks/useAthlete';
 import { formatMass } from '../../lib/units/quantity';
 import { updateAthlete } from '../../store/athleteStore';
@@ -26,10 +26,8 @@ export function AthleteSettings(): ReactElement {
 
   function saveHome(home: Home): void {
     updateAthlete(home);
-    showSuccess(home.homeCity ? `Home is now ${home.homeCity}` : 'Home removed', {
-      label: 'Undo',
-      onPress: () => updateAthlete({ homeLat, homeLon, homeCity }),
-    });
+    const message = home.homeCity ? `Home is now ${home.homeCity}` : 'Home removed';
+    showUndoableSuccess(message, () => updateAthlete({ homeLat, homeLon, homeCity }));
   }
 
   return (

@@ -57,10 +57,10 @@ function SpreadsheetList(): ReactElement {
   const [data] = useState(readAccountExport);
   const [lastType, setLastType] = useState<string>();
   const { run, error } = useExport();
-  const filledTypes = ENTITY_TYPES.filter((type) => listRecords(data, type).length > 0);
+  const nonEmptyTypes = ENTITY_TYPES.filter((type) => listRecords(data, type).length > 0);
   return (
     <SheetContent title="Export a spreadsheet" description="One CSV file each, in metric units." isFullWidth>
-      {filledTypes.map((type) => (
+      {nonEmptyTypes.map((type) => (
         <YStack key={type}>
           <ListRow
             title={ENTITY_LABELS[type]}

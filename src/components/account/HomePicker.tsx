@@ -2,6 +2,7 @@ import { type ReactElement, useState } from 'react';
 import { XStack, YStack } from 'tamagui';
 
 import { size } from '../../theme/tokens';
+import { FieldLabel } from '../ui/FieldLabel';
 import { Icon } from '../ui/Icon';
 import { IconButton } from '../ui/IconButton';
 import { Text } from '../ui/Text';
@@ -21,9 +22,7 @@ export function HomePicker({ value, onChange }: HomePickerProps): ReactElement {
   const text = homeCity ?? 'Use my location or type a city';
   return (
     <YStack gap="xs">
-      <Text variant="captionStrong" aria-hidden>
-        Home
-      </Text>
+      <FieldLabel>Home</FieldLabel>
       <XStack
         alignItems="center"
         borderRadius="md"

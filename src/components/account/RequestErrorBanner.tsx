@@ -1,11 +1,12 @@
-import { type ComponentProps, type ReactElement, useEffect } from 'react';
+import { type ReactElement, useEffect } from 'react';
 import { Keyboard } from 'react-native';
 
 import { ApiRequestError, type RequestErrorCode } from '../../api/ApiRequestError';
+import type { Action } from '../../hooks/feedback';
 import { formatHoursAndMinutes } from '../../lib/units/duration';
-import { type Action, Banner } from '../ui/Banner';
+import { Banner, type BannerProps } from '../ui/Banner';
 
-type Notice = Pick<ComponentProps<typeof Banner>, 'icon' | 'title' | 'message'>;
+type Notice = Pick<BannerProps, 'icon' | 'title' | 'message'>;
 
 const NOTICES: Partial<Record<RequestErrorCode, Notice>> = {
   offline: { icon: 'wifi-off', title: 'No connection', message: 'Check your connection, then try again.' },

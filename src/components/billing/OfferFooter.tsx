@@ -1,13 +1,13 @@
 import type { ReactElement } from 'react';
 
 import { showFailure } from '../../hooks/feedback';
+import { goBack } from '../../hooks/navigation';
 import { useAsyncAction } from '../../hooks/useAsyncAction';
 import { useIsOnline } from '../../hooks/useIsOnline';
 import type { OfferState } from '../../hooks/useOffer';
 import type { Purchase } from '../../hooks/usePurchase';
 import { syncNow } from '../../sync/scheduler';
 import { size } from '../../theme/tokens';
-import { goBack } from '../ui/BackBar';
 import { Banner } from '../ui/Banner';
 import { Button } from '../ui/Button';
 import { Skeleton, SkeletonBlock } from '../ui/Skeleton';

@@ -1,13 +1,13 @@
-import type { ComponentProps, ReactElement } from 'react';
+import type { ReactElement } from 'react';
 
 import type { PurchaseStatus } from '../../hooks/usePurchase';
-import { Banner } from '../ui/Banner';
+import { Banner, type BannerProps } from '../ui/Banner';
 
 const FAILURE = { icon: 'alert-circle', tone: 'danger' } as const;
 const DELAY = { icon: 'clock', tone: 'warning' } as const;
 const INFORMATION = { icon: 'info', tone: 'neutral' } as const;
 
-const NOTICES: Record<PurchaseStatus, ComponentProps<typeof Banner> | null> = {
+const NOTICES: Record<PurchaseStatus, BannerProps | null> = {
   idle: null,
   waiting: null,
   subscribed: null,

@@ -1,10 +1,11 @@
 import type { ReactElement } from 'react';
 import { YStack } from 'tamagui';
 
+import { goBack } from '../../hooks/navigation';
 import { useSubscription } from '../../hooks/useTier';
 import { useToday } from '../../hooks/useToday';
 import { describeSubscription } from '../../lib/billing/describeSubscription';
-import { BackBar, goBack } from '../ui/BackBar';
+import { BackBar } from '../ui/BackBar';
 import { Banner } from '../ui/Banner';
 import { Button } from '../ui/Button';
 import { Screen } from '../ui/Screen';

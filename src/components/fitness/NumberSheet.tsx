@@ -1,7 +1,7 @@
 import { type ReactElement, useState } from 'react';
 
 import type { Race } from '../../api/schema.generated';
-import { showSuccess } from '../../hooks/feedback';
+import { showUndoableSuccess } from '../../hooks/feedback';
 import { useUnitSystem } from '../../hooks/useAthlete';
 import { useAffectedRace, useEditedProfile } from '../../hooks/useEditPreview';
 import { useFitnessProfile } from '../../hooks/useFitness';
@@ -66,7 +66,7 @@ function NumberEditor({ target, previewRace, onClose }: NumberSheetProps & { tar
   function save(edits: NumberEdit[]): void {
     const undo = saveNumberEdits(selectEditsToSave(edits));
     onClose();
-    if (undo) showSuccess(`${label} saved`, { label: 'Undo', onPress: undo });
+    showUndoableSuccess(`${label} saved`, undo);
   }
 
   return (

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 
-import { showSuccess } from '../../hooks/feedback';
+import { type Action, showUndoableSuccess } from '../../hooks/feedback';
 import { useUnitSystem } from '../../hooks/useAthlete';
 import { formatDaysAgo } from '../../lib/dates/formatDate';
 import { formatNumberValue } from '../../lib/fitness/numberLabels';
@@ -8,7 +8,7 @@ import type { FitnessProfile } from '../../lib/fitness/summarizeFitness';
 import { listStillCorrectValues, shouldOfferStillCorrect } from '../../lib/fitness/trainingPrompts';
 import { MAX_FRESH_AGE_DAYS } from '../../lib/prediction/modelParameters';
 import { saveNumberEdits } from '../../store/numberEdits';
-import { type Action, Banner } from '../ui/Banner';
+import { Banner } from '../ui/Banner';
 
 interface StillCorrectBannerProps {
   profile: FitnessProfile;
@@ -32,7 +32,7 @@ export function StillCorrectBanner({ profile, otherActions = [] }: StillCorrectB
 
   function confirmNumbers(): void {
     const undo = saveNumberEdits(listStillCorrectValues(profile));
-    if (undo) showSuccess('Numbers confirmed', { label: 'Undo', onPress: undo });
+    showUndoableSuccess('Numbers confirmed', undo);
   }
 
   return (

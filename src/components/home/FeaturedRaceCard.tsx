@@ -1,27 +1,27 @@
 import type { ReactElement } from 'react';
 import { XStack, YStack } from 'tamagui';
 
+import { openSearch } from '../../hooks/navigation';
 import { useUnitSystem } from '../../hooks/useAthlete';
 import { useIsNarrowScreen } from '../../hooks/useIsNarrowScreen';
 import { useRaceActions } from '../../hooks/useRaceActions';
 import { useOpenRace } from '../../hooks/useRaceDetail';
 import { useToday } from '../../hooks/useToday';
 import { formatRaceDate } from '../../lib/dates/formatDate';
-import { formatConservativeTime, LIMITER_LABELS } from '../../lib/prediction/predictionLabels';
 import type { Prediction } from '../../lib/prediction/predictRace';
+import { formatConservativeTime, LIMITER_LABELS } from '../../lib/prediction/predictionLabels';
 import type { TrackedRaceView } from '../../lib/tracking/trackedRaceView';
 import { formatDurationRange } from '../../lib/units/duration';
 import { formatDistance } from '../../lib/units/quantity';
-import { openSearch } from '../tracking/openSearch';
 import { Badge } from '../ui/Badge';
 import { Button } from '../ui/Button';
 import { SummaryCard } from '../ui/Card';
 import { Divider } from '../ui/Divider';
 import { FittedFigure } from '../ui/FittedFigure';
-import { joinUnbroken } from '../ui/joinUnbroken';
 import { ScoreRing } from '../ui/ScoreRing';
 import { Text } from '../ui/Text';
 import { Touchable } from '../ui/Touchable';
+import { joinUnbroken } from '../ui/joinUnbroken';
 import { ReadinessChart } from './ReadinessChart';
 
 interface FeaturedRaceCardProps {

@@ -11,7 +11,7 @@ import { updateAthlete } from '../../store/athleteStore';
 import { HomePicker } from '../account/HomePicker';
 import { NumberField } from '../fitness/NumberField';
 import { UnitControl } from '../fitness/UnitControl';
-import { Text } from '../ui/Text';
+import { FieldLabel } from '../ui/FieldLabel';
 import { FieldMessage } from '../ui/TextField';
 import { SportChoice } from './SportChoice';
 import { type StepNavigation, StepScreen } from './StepScreen';
@@ -39,9 +39,7 @@ export function BasicsStep({ navigation }: { navigation: StepNavigation }): Reac
     >
       <SportChoice value={sport} onChange={(nextSport) => updateAthlete({ sport: nextSport })} />
       <YStack gap="xs">
-        <Text variant="captionStrong" aria-hidden>
-          Units
-        </Text>
+        <FieldLabel>Units</FieldLabel>
         <UnitControl value={unitSystem} onChange={changeUnits} />
       </YStack>
       <NumberField

@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { XStack, YStack } from 'tamagui';
 
+import { openTarget } from '../../hooks/navigation';
 import { useUnitSystem } from '../../hooks/useAthlete';
 import { describeTarget, getRaceTarget } from '../../lib/plan/raceTarget';
 import type { TrackedRaceView } from '../../lib/tracking/trackedRaceView';
@@ -10,7 +11,6 @@ import { SummaryCard } from '../ui/Card';
 import { Icon } from '../ui/Icon';
 import { Text } from '../ui/Text';
 import { Touchable } from '../ui/Touchable';
-import { openTarget } from './TargetRow';
 
 /** The target and its splits in brief. Opens the race-day target. */
 export function PeakTargetCard({ view }: { view: TrackedRaceView }): ReactElement {

@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { XStack, YStack } from 'tamagui';
 
+import { openTarget } from '../../hooks/navigation';
 import { useToday } from '../../hooks/useToday';
 import { describeScheduleEntry, isRaceDay } from '../../lib/plan/describeSchedule';
 import { countBlockDays } from '../../lib/plan/planBlocks';
@@ -8,7 +9,6 @@ import type { ScheduleEntry } from '../../lib/plan/seasonSchedule';
 import { Figure } from '../ui/Figure';
 import { Icon } from '../ui/Icon';
 import { ListRow } from '../ui/ListRow';
-import { openTarget } from './TargetRow';
 import { ENTRY_APPEARANCE } from './entryAppearance';
 
 const MARKER_WIDTH = 16;

@@ -38,22 +38,24 @@ function RoleChoices({ role, onClose }: { role: KeyRole; onClose: () => void }):
   const candidates = views
     .filter(isUpcoming)
     .filter(({ trackedRace }) => role === 'peak' || trackedRace.role !== 'peak');
-  const holder = findRoleView(views, role);
+  const currentView = findRoleView(views, role);
 
   function clearRole(raceId: string): void {
     onClose();
     runTrackingAction(() => setRaceRole(raceId, 'none'), `No longer your ${role} race`);
   }
 
-  function openSearch(): void {
+  function leaveForSearch(): void {
     onClose();
     router.dismissTo('/search');
   }
 
   const footer = (
     <>
-      {holder && <Button label={`No ${role} race`} variant="soft" flex={1} onPress={() => clearRole(holder.race.id)} />}
-      <Button label="Find a race" variant="soft" flex={1} onPress={openSearch} />
+      {currentView && (
+        <Button label={`No ${role} race`} variant="soft" flex={1} onPress={() => clearRole(currentView.race.id)} />
+      )}
+      <Button label="Find a race" variant="soft" flex={1} onPress={leaveForSearch} />
     </>
   );
   return (
@@ -67,7 +69,7 @@ function RoleChoices({ role, onClose }: { role: KeyRole; onClose: () => void }):
             key={view.race.id}
             role="radio"
             view={view}
-            isChecked={view === holder}
+            isChecked={view === currentView}
             onPress={() => {
               onClose();
               runTrackingAction(() => setRaceRole(view.race.id, role), `Set as your ${role} race`);

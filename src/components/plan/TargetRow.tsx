@@ -1,6 +1,6 @@
-import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 
+import { openTarget } from '../../hooks/navigation';
 import { useTier } from '../../hooks/useTier';
 import { getRaceTarget } from '../../lib/plan/raceTarget';
 import { describeRangePosition } from '../../lib/results/describeResult';
@@ -9,10 +9,6 @@ import { formatDuration } from '../../lib/units/duration';
 import { Badge } from '../ui/Badge';
 import { IconTile } from '../ui/IconTile';
 import { ListRow } from '../ui/ListRow';
-
-export function openTarget(raceId: string): void {
-  router.navigate({ pathname: '/target/[raceId]', params: { raceId } });
-}
 
 /** Opens the race-day target of an upcoming race, or of a completed one that had a target. Renders nothing otherwise. */
 export function TargetRow({ view }: { view: TrackedRaceView }): ReactElement | null {

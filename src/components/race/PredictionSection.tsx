@@ -1,9 +1,10 @@
 import { type ReactElement, useState } from 'react';
 import { YStack } from 'tamagui';
 
-import type { FitnessNumberKind, RaceDetail } from '../../api/schema.generated';
+import type { RaceDetail } from '../../api/schema.generated';
 import { useUnitSystem } from '../../hooks/useAthlete';
 import { useRacePrediction } from '../../hooks/useRacePrediction';
+import type { NumberTarget } from '../../lib/forms/numberForm';
 import { formatHoursAndMinutes, SECONDS_PER_MINUTE } from '../../lib/units/duration';
 import { FreshnessPrompt } from '../fitness/FreshnessPrompt';
 import { MissingNumbersCard } from '../fitness/MissingNumbersCard';
@@ -18,7 +19,7 @@ import { TimeBreakdown } from './TimeBreakdown';
 export function PredictionSection({ race }: { race: RaceDetail }): ReactElement {
   const { prediction, fitness, isFrozen } = useRacePrediction(race);
   const unitSystem = useUnitSystem();
-  const [editedKind, setEditedKind] = useState<FitnessNumberKind | 'mass'>();
+  const [editedKind, setEditedKind] = useState<NumberTarget['kind']>();
 
   if (!prediction || !fitness) {
     return (

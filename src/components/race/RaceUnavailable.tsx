@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { YStack } from 'tamagui';
 
 import { hasErrorCode, isConnectionError } from '../../api/ApiRequestError';
-import { goBack } from '../ui/BackBar';
+import { goBack } from '../../hooks/navigation';
 import { EmptyState } from '../ui/EmptyState';
 import { Skeleton, SkeletonBlock } from '../ui/Skeleton';
 

@@ -3,6 +3,7 @@ import { YStack } from 'tamagui';
 
 import type { FitnessNumberKind, FitnessSummary } from '../../api/schema.generated';
 import { getNumberLabel } from '../../lib/fitness/numberLabels';
+import type { NumberTarget } from '../../lib/forms/numberForm';
 import {
   type ExplanationInputs,
   explainRangeMargin,
@@ -27,7 +28,7 @@ const TERM_COLORS: Record<TimeTerm['factor'], ColorRole> = {
 export interface BreakdownProps {
   inputs: ExplanationInputs;
   /** Undefined for a frozen prediction, which no edit changes. */
-  onEdit: ((kind: FitnessNumberKind | 'mass') => void) | undefined;
+  onEdit: ((kind: NumberTarget['kind']) => void) | undefined;
 }
 
 function getSpeedNumberKind(fitness: FitnessSummary): FitnessNumberKind {

@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { XStack, YStack } from 'tamagui';
 
 import { describeEffort } from '../../lib/results/describeResult';
+import { FieldLabel } from '../ui/FieldLabel';
 import { Text } from '../ui/Text';
 import { FieldMessage } from '../ui/TextField';
 import { Touchable } from '../ui/Touchable';
@@ -22,9 +23,7 @@ interface EffortPickerProps {
 export function EffortPicker({ label, value, onChange, error }: EffortPickerProps): ReactElement {
   return (
     <YStack gap="xs">
-      <Text variant="captionStrong" aria-hidden>
-        {label}
-      </Text>
+      <FieldLabel>{label}</FieldLabel>
       <YStack role="radiogroup" aria-label={label} gap="sm">
         {EFFORT_ROWS.map((efforts, rowIndex) => (
           <XStack key={rowIndex} gap="sm">

@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 
+import { goBack } from '../../hooks/navigation';
 import type { TrackRecord } from '../../lib/results/trackRecord';
 import { formatCount } from '../../lib/units/decimal';
-import { goBack } from '../ui/BackBar';
 import { EmptyState } from '../ui/EmptyState';
 
 export function EmptyTrackRecord({ trackRecord }: { trackRecord: TrackRecord }): ReactElement {

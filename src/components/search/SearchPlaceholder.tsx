@@ -1,10 +1,10 @@
 import type { ReactElement } from 'react';
 
+import type { Action } from '../../hooks/feedback';
 import { type EmptySearchRemedy, type RaceSearch, useEmptySearchRemedy } from '../../hooks/useRaceSearch';
 import { removeFilter } from '../../lib/search/activeFilters';
 import { changeSearchSport, type SearchFilters } from '../../lib/search/searchFilters';
 import { RaceRowsSkeleton } from '../race/RaceRowsSkeleton';
-import type { Action } from '../ui/Banner';
 import { EmptyState } from '../ui/EmptyState';
 
 interface SearchPlaceholderProps {

@@ -2,6 +2,7 @@ import { FlashList } from '@shopify/flash-list';
 import type { ReactElement } from 'react';
 import { YStack } from 'tamagui';
 
+import { openSearch } from '../../hooks/navigation';
 import { useActiveRaces, useNeedsRaceChoice } from '../../hooks/useTrackedRaces';
 import {
   hasCatalogChange,
@@ -20,7 +21,6 @@ import { SectionHeader } from '../ui/SectionHeader';
 import { SeasonOverview } from './SeasonOverview';
 import { TrackedRaceCount } from './TrackedRaceCount';
 import { TrackedRaceRow } from './TrackedRaceRow';
-import { openSearch } from './openSearch';
 
 interface UpcomingRaceListProps {
   onLogResult: (view: TrackedRaceView) => void;

@@ -1,14 +1,8 @@
-import { router } from 'expo-router';
 import type { ReactElement, ReactNode } from 'react';
 import { XStack } from 'tamagui';
 
+import { goBack } from '../../hooks/navigation';
 import { IconButton } from './IconButton';
-
-/** Goes back, or to the first screen when a link opened this one. */
-export function goBack(): void {
-  if (router.canGoBack()) router.back();
-  else router.replace('/');
-}
 
 interface BackBarProps {
   /** IconButtons at the end of the bar. */

@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { XStack, YStack } from 'tamagui';
 
+import type { Action } from '../../hooks/feedback';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { type Tone, toneColors } from '../../theme/palettes';
 import { space } from '../../theme/tokens';
@@ -8,12 +9,7 @@ import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 
-export interface Action {
-  label: string;
-  onPress: () => void;
-}
-
-interface BannerProps {
+export interface BannerProps {
   icon: IconName;
   tone?: Tone;
   title?: string;

@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 import { YStack } from 'tamagui';
 
+import type { Action } from '../../hooks/feedback';
 import type { Tone } from '../../theme/palettes';
-import type { Action } from './Banner';
 import { Button } from './Button';
 import type { IconName } from './Icon';
 import { IconTile } from './IconTile';

@@ -5,20 +5,20 @@ import { space } from '../../theme/tokens';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 
-export interface Option<Value extends string> {
+interface Option<Value extends string> {
   value: Value;
   label: string;
 }
 
-interface SegmentedControlProps<Value extends string> {
-  /** Names the group for screen readers. */
+export interface SingleChoiceProps<Value extends string> {
+  /** Names the control for screen readers. */
   label: string;
   options: readonly Option<Value>[];
   value: Value;
   onChange: (value: Value) => void;
 }
 
-export function SegmentedControl<Value extends string>(props: SegmentedControlProps<Value>): ReactElement {
+export function SegmentedControl<Value extends string>(props: SingleChoiceProps<Value>): ReactElement {
   const { label, options, value, onChange } = props;
   return (
     <XStack role="radiogroup" aria-label={label} borderRadius="md" backgroundColor="inset">

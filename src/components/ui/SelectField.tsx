@@ -5,8 +5,8 @@ import { YStack } from 'tamagui';
 
 import { fontFamilies, size, space, textStyles } from '../../theme/tokens';
 import { usePalette } from '../../theme/usePalette';
-import type { Option } from './SegmentedControl';
-import { Text } from './Text';
+import { FieldLabel } from './FieldLabel';
+import type { SingleChoiceProps } from './SegmentedControl';
 
 const IOS_WHEEL_HEIGHT = 132;
 
@@ -15,24 +15,15 @@ const WHEEL_RESPONDER_PROPS = Platform.select({
   ios: { onStartShouldSetResponder: () => true, onResponderTerminationRequest: () => false },
 });
 
-interface SelectFieldProps<Value extends string> {
-  label: string;
-  options: readonly Option<Value>[];
-  value: Value;
-  onChange: (value: Value) => void;
-}
-
 /** The platform's picker: a wheel on iOS and a dialog on Android. */
-export function SelectField<Value extends string>(props: SelectFieldProps<Value>): ReactElement {
+export function SelectField<Value extends string>(props: SingleChoiceProps<Value>): ReactElement {
   const { label, options, value, onChange } = props;
   const palette = usePalette();
   const textStyle = { color: palette.text, fontFamily: fontFamilies.body, fontSize: textStyles.body.fontSize };
   const androidItemStyle = { color: palette.text, backgroundColor: palette.surface, fontSize: textStyle.fontSize };
   return (
     <YStack gap="xs">
-      <Text variant="captionStrong" aria-hidden>
-        {label}
-      </Text>
+      <FieldLabel>{label}</FieldLabel>
       <YStack
         paddingHorizontal="sm"
         borderRadius="md"

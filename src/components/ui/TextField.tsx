@@ -6,6 +6,7 @@ import { XStack, YStack } from 'tamagui';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { fontFamilies, MAX_HEADING_FONT_SCALE, size, space, textStyles } from '../../theme/tokens';
 import { usePalette } from '../../theme/usePalette';
+import { FieldLabel } from './FieldLabel';
 import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
 
@@ -71,11 +72,7 @@ export function TextField(props: TextFieldProps): ReactElement {
 
   return (
     <YStack gap="xs">
-      {!isLabelHidden && (
-        <Text variant="captionStrong" aria-hidden>
-          {label}
-        </Text>
-      )}
+      {!isLabelHidden && <FieldLabel>{label}</FieldLabel>}
       <XStack
         alignItems="center"
         paddingLeft="lg"

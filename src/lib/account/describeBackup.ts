@@ -1,7 +1,7 @@
 import { format } from 'date-fns/format';
 import { parseISO } from 'date-fns/parseISO';
 
-import { countDaysBetween, toCalendarDate } from '../dates/calendarDate';
+import { countDaysSince } from '../dates/calendarDate';
 import { formatDaysAgo } from '../dates/formatDate';
 import { formatCount } from '../units/decimal';
 
@@ -16,7 +16,7 @@ interface BackupInputs {
 export type BackupState = 'complete' | 'pending' | 'offline' | 'failed';
 
 function formatBackupTime(lastBackupAt: string, today: string): string {
-  const day = formatDaysAgo(countDaysBetween(toCalendarDate(lastBackupAt), today));
+  const day = formatDaysAgo(countDaysSince(lastBackupAt, today));
   return `${day} at ${format(parseISO(lastBackupAt), 'HH:mm')}`;
 }
 

@@ -38,7 +38,7 @@ export function formatMonth(month: number): string {
 }
 
 /** "Any month", "Apr, Oct" or "Nov – Feb". Three or more consecutive months form a range. */
-export function formatMonths(months: number[]): string {
+function formatMonths(months: number[]): string {
   const getNextMonth = (month: number): number => (month % 12) + 1;
   const firstMonths = months.filter((month) => !months.some((other) => getNextMonth(other) === month));
   if (firstMonths.length === 0) return 'Any month';

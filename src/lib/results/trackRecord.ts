@@ -16,7 +16,7 @@ export interface TrackRecord {
 }
 
 /** The finish time relative to the middle of its range: 0.02 is 2% slower. Undefined unless the result is scored. */
-export function calculateDeviation({ didFinish, finishSec, range }: ResultData): number | undefined {
+function calculateDeviation({ didFinish, finishSec, range }: ResultData): number | undefined {
   return didFinish && finishSec !== undefined && range ? finishSec / range.midSec - 1 : undefined;
 }
 

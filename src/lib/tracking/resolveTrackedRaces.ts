@@ -23,7 +23,7 @@ export function resolveTrackedRaces(records: TrackedRace[], hasResult: (raceId: 
     candidates.filter(({ isGoal }) => isGoal),
     'goalChosenAt',
   );
-  const roleHolders = ['focus', 'peak'].map((role) =>
+  const roleRecords = ['focus', 'peak'].map((role) =>
     findNewestChoice(
       candidates.filter((record) => record.role === role),
       'roleChosenAt',
@@ -33,7 +33,7 @@ export function resolveTrackedRaces(records: TrackedRace[], hasResult: (raceId: 
   return records.map((record) => {
     const status = resolveStatus(record, hasResult(record.raceId));
     const isGoal = record === goal;
-    const role = roleHolders.includes(record) ? record.role : 'none';
+    const role = roleRecords.includes(record) ? record.role : 'none';
     const isUnchanged = status === record.status && isGoal === record.isGoal && role === record.role;
     return isUnchanged ? record : { ...record, status, isGoal, role };
   });

@@ -1,6 +1,6 @@
 import { type ReactElement, useState } from 'react';
 
-import { showSuccess } from '../../../hooks/feedback';
+import { showUndoableSuccess } from '../../../hooks/feedback';
 import { useUnitSystem } from '../../../hooks/useAthlete';
 import { useToday } from '../../../hooks/useToday';
 import type { DisputeSubject } from '../../../lib/disputes/raceSubjects';
@@ -24,64 +24,67 @@ interface EntrySheetsProps {
 
 /** What can be done with one entry, and the dispute that it can lead to. */
 export function EntrySheets({ entry, onCorrect, onClose }: EntrySheetsProps): ReactElement {
-  const today = useToday();
-  const unitSystem = useUnitSystem();
   const [disputeSubject, setDisputeSubject] = useState<DisputeSubject>();
-
-  function renderActions(selectedEntry: FitnessNumber): ReactElement {
-    const { id, kind, sport, weekStart } = selectedEntry;
-    const { date, source, value } = describeEntry(selectedEntry, unitSystem, today);
-    const label = getNumberLabel(kind, sport);
-
-    function correctWeek(): void {
-      onClose();
-      onCorrect({ kind, sport, weekStart });
-    }
-
-    function disputeEntry(): void {
-      const values = [
-        { label, value },
-        { label: 'Date', value: date },
-        { label: 'Source', value: source },
-      ];
-      onClose();
-      setDisputeSubject({ targetType: 'number', targetId: id, targetLabel: label, values });
-    }
-
-    function deleteEntry(): void {
-      const undo = deleteEntries([selectedEntry]);
-      onClose();
-      if (undo) showSuccess(`${value} deleted`, { label: 'Undo', onPress: undo });
-    }
-
-    return (
-      <SheetContent title={value} description={`${date} · ${source}`} isFullWidth>
-        {weekStart !== undefined && (
-          <ListRow leading={<IconTile icon="edit-2" />} title="Correct this week" onPress={correctWeek} />
-        )}
-        <ListRow
-          leading={<IconTile icon="flag" tone="neutral" />}
-          title="Dispute"
-          caption="Tell us if this isn’t what you entered"
-          onPress={disputeEntry}
-        />
-        <ListRow
-          leading={<IconTile icon="trash-2" tone="danger" />}
-          title="Delete entry"
-          titleColor="danger"
-          caption="For a mistake. You can undo it"
-          onPress={deleteEntry}
-        />
-      </SheetContent>
-    );
-  }
 
   return (
     <>
       <BottomSheet isOpen={entry !== undefined} onClose={onClose} label="Entry">
-        {entry && renderActions(entry)}
+        {entry && <EntryActions entry={entry} onCorrect={onCorrect} onDispute={setDisputeSubject} onClose={onClose} />}
       </BottomSheet>
       <DisputeSheet subject={disputeSubject} onClose={() => setDisputeSubject(undefined)} />
     </>
+  );
+}
+
+interface EntryActionsProps extends EntrySheetsProps {
+  entry: FitnessNumber;
+  onDispute: (subject: DisputeSubject) => void;
+}
+
+function EntryActions({ entry, onCorrect, onDispute, onClose }: EntryActionsProps): ReactElement {
+  const { id, kind, sport, weekStart } = entry;
+  const { date, source, value } = describeEntry(entry, useUnitSystem(), useToday());
+  const label = getNumberLabel(kind, sport);
+
+  function correctWeek(): void {
+    onClose();
+    onCorrect({ kind, sport, weekStart });
+  }
+
+  function disputeEntry(): void {
+    const values = [
+      { label, value },
+      { label: 'Date', value: date },
+      { label: 'Source', value: source },
+    ];
+    onClose();
+    onDispute({ targetType: 'number', targetId: id, targetLabel: label, values });
+  }
+
+  function deleteEntry(): void {
+    const undo = deleteEntries([entry]);
+    onClose();
+    showUndoableSuccess(`${value} deleted`, undo);
+  }
+
+  return (
+    <SheetContent title={value} description={`${date} · ${source}`} isFullWidth>
+      {weekStart !== undefined && (
+        <ListRow leading={<IconTile icon="edit-2" />} title="Correct this week" onPress={correctWeek} />
+      )}
+      <ListRow
+        leading={<IconTile icon="flag" tone="neutral" />}
+        title="Dispute"
+        caption="Tell us if this isn’t what you entered"
+        onPress={disputeEntry}
+      />
+      <ListRow
+        leading={<IconTile icon="trash-2" tone="danger" />}
+        title="Delete entry"
+        titleColor="danger"
+        caption="For a mistake. You can undo it"
+        onPress={deleteEntry}
+      />
+    </SheetContent>
   );
 }

@@ -1,5 +1,0 @@
-import { router } from 'expo-router';
-
-export function openSearch(): void {
-  router.navigate('/search');
-}
