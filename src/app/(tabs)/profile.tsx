@@ -18,7 +18,7 @@ export default function ProfileRoute(): ReactElement {
       <ScreenHeader
         overline="Profile"
         title="Your numbers"
-        actions={<IconButton icon="settings" label="Settings" onPress={() => router.push('/settings')} />}
+        actions={<IconButton icon="settings" label="Settings" onPress={() => router.navigate('/settings')} />}
       />
       <SportNumbers />
       <Divider between="sections" />

@@ -2,14 +2,12 @@ import type { ReactElement } from 'react';
 import { XStack } from 'tamagui';
 
 import type { RaceActions } from '../../hooks/useRaceActions';
-import { useDebouncedValue } from '../../hooks/useDebouncedValue';
+import { useHasJustChanged } from '../../hooks/useHasJustChanged';
 import type { TrackedRace } from '../../lib/records';
 import { size } from '../../theme/tokens';
 import { Button } from '../ui/Button';
 import { Icon } from '../ui/Icon';
 import { Text } from '../ui/Text';
-
-const DOUBLE_TAP_INTERVAL_MS = 500;
 
 interface RaceFooterProps {
   /** Undefined unless the race is active. */
@@ -20,7 +18,7 @@ interface RaceFooterProps {
 export function RaceFooter({ trackedRace, actions }: RaceFooterProps): ReactElement {
   const status = trackedRace?.status;
   // Register takes the place of Track, so the second tap of a double tap must not reach it.
-  const hasJustChanged = useDebouncedValue(status, DOUBLE_TAP_INTERVAL_MS) !== status;
+  const hasJustChanged = useHasJustChanged(status);
   return (
     <XStack gap="md">
       {status === undefined && <Button label="Track" flex={1} onPress={actions.track} />}

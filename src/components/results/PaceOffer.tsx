@@ -20,12 +20,11 @@ import { Text } from '../ui/Text';
 
 interface PaceOfferProps {
   suggestion: PaceSuggestion;
-  isDisabled: boolean;
   onClose: () => void;
 }
 
 /** Offers the threshold pace that a result implies, with its effect on the goal race. */
-export function PaceOffer({ suggestion, isDisabled, onClose }: PaceOfferProps): ReactElement {
+export function PaceOffer({ suggestion, onClose }: PaceOfferProps): ReactElement {
   const today = useToday();
   const unitSystem = useUnitSystem();
   const edit: NumberEdit = { kind: 'thresholdPace', sport: 'run', value: suggestion.secPerKm, isChanged: true };
@@ -46,8 +45,8 @@ export function PaceOffer({ suggestion, isDisabled, onClose }: PaceOfferProps): 
       description={`Result saved. ${suggestion.reason}`}
       footer={
         <>
-          <Button label="Keep mine" variant="soft" flex={1} isDisabled={isDisabled} onPress={onClose} />
-          <Button label="Update pace" flex={1} isDisabled={isDisabled} onPress={acceptPace} />
+          <Button label="Keep mine" variant="soft" flex={1} onPress={onClose} />
+          <Button label="Update pace" flex={1} onPress={acceptPace} />
         </>
       }
     >

@@ -1,8 +1,9 @@
-import { Stack } from 'expo-router';
+import { Stack, useSegments } from 'expo-router';
 import { hide as hideSplashScreen } from 'expo-splash-screen';
 import { type ReactElement, useEffect } from 'react';
 
 import { useSessionStatus } from '../../hooks/useSession';
+import { DoubleTapGuard } from '../ui/DoubleTapGuard';
 import { RestoringScreen } from './RestoringScreen';
 import { StorageErrorScreen } from './StorageErrorScreen';
 
@@ -37,10 +38,19 @@ export function RootStack(): ReactElement | null {
   if (status === 'restoring') return <RestoringScreen />;
   if (status === 'storageError') return <StorageErrorScreen />;
   return (
-    <Stack screenOptions={{ headerShown: false }}>
-      <Stack.Protected guard={status === 'ready'}>{ATHLETE_ROUTES.map(renderScreen)}</Stack.Protected>
-      <Stack.Protected guard={status === 'onboarding'}>{renderScreen('onboarding')}</Stack.Protected>
-      <Stack.Protected guard={status === 'signedOut'}>{SIGN_IN_ROUTES.map(renderScreen)}</Stack.Protected>
-    </Stack>
+    <>
+      <Stack screenOptions={{ headerShown: false }}>
+        <Stack.Protected guard={status === 'ready'}>{ATHLETE_ROUTES.map(renderScreen)}</Stack.Protected>
+        <Stack.Protected guard={status === 'onboarding'}>{renderScreen('onboarding')}</Stack.Protected>
+        <Stack.Protected guard={status === 'signedOut'}>{SIGN_IN_ROUTES.map(renderScreen)}</Stack.Protected>
+      </Stack>
+      <ScreenTapGuard />
+    </>
   );
+}
+
+/** The tabs share their first segment, so switching between them is never delayed. */
+function ScreenTapGuard(): ReactElement {
+  const [screenName] = useSegments();
+  return <DoubleTapGuard contentKey={screenName} />;
 }

@@ -6,14 +6,18 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { YStack } from 'tamagui';
 
 import { useAndroidBack } from '../../hooks/useAndroidBack';
+import { useHasJustChanged } from '../../hooks/useHasJustChanged';
 import { useKeyboardHeight } from '../../hooks/useKeyboardHeight';
 import { ANIMATION_DURATION_MS, space } from '../../theme/tokens';
+import { DoubleTapGuard } from './DoubleTapGuard';
 import { countOpenSheet } from './SheetBackdrop';
 
 interface SheetControls {
   /** Closes the sheet, or first asks whether to discard unsaved changes. */
   requestClose: () => void;
   setHasUnsavedChanges: (hasUnsavedChanges: boolean) => void;
+  /** Reports the title of the current step. */
+  setTitle: (title: string) => void;
   /** Set while the athlete is asked whether to discard. */
   discardPrompt?: { onDiscard: () => void; onKeepEditing: () => void };
 }
@@ -61,6 +65,9 @@ export function BottomSheet({ isOpen, children, ...props }: BottomSheetProps): R
 function MountedSheet({ isOpen, onClose, label, children }: BottomSheetProps): ReactElement {
   const [hasUnsavedChanges, setHasUnsavedChanges] = useState(false);
   const [isAskingToDiscard, setIsAskingToDiscard] = useState(false);
+  const [title, setTitle] = useState<string>();
+  // The second tap of the double tap that opened the sheet, or its next step, can land on the overlay.
+  const isNewStep = useHasJustChanged(title);
   const { height: windowHeight } = useWindowDimensions();
   const insets = useSafeAreaInsets();
   const keyboardHeight = useKeyboardHeight();
@@ -85,7 +92,12 @@ function MountedSheet({ isOpen, onClose, label, children }: BottomSheetProps): R
       transition="quick"
       aria-label={label}
     >
-      <Sheet.Overlay backgroundColor="scrim" opacity="1 enter:0 exit:0" transition="quick" onPress={requestClose} />
+      <Sheet.Overlay
+        backgroundColor="scrim"
+        opacity="1 enter:0 exit:0"
+        transition="quick"
+        onPress={isNewStep ? undefined : requestClose}
+      />
       <Sheet.Container>
         <Sheet.Background
           backgroundColor="background"
@@ -98,9 +110,10 @@ function MountedSheet({ isOpen, onClose, label, children }: BottomSheetProps): R
           maxHeight={windowHeight - insets.top - space.lg}
           paddingBottom={Math.max(keyboardHeight, insets.bottom)}
         >
-          <SheetControlsContext value={{ requestClose, setHasUnsavedChanges, discardPrompt }}>
+          <SheetControlsContext value={{ requestClose, setHasUnsavedChanges, setTitle, discardPrompt }}>
             {children}
           </SheetControlsContext>
+          <DoubleTapGuard contentKey={title} />
         </YStack>
       </Sheet.Container>
     </Sheet>

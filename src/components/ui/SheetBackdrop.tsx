@@ -2,6 +2,8 @@ import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
 import { create } from 'zustand';
 
+import { DoubleTapGuard } from './DoubleTapGuard';
+
 const useOpenSheetCount = create(() => 0);
 
 /** Returns the function to call when the sheet closes. */
@@ -16,6 +18,7 @@ export function SheetBackdrop({ children }: { children: ReactNode }): ReactEleme
   return (
     <View collapsable={false} aria-hidden={isCovered} style={{ flex: 1 }}>
       {children}
+      <DoubleTapGuard contentKey={isCovered} />
     </View>
   );
 }

@@ -1,5 +1,5 @@
 import { Sheet } from '@tamagui/sheet';
-import { type ReactElement, type ReactNode, use, useEffect } from 'react';
+import { type ReactElement, type ReactNode, use, useEffect, useLayoutEffect } from 'react';
 import { XStack, YStack } from 'tamagui';
 
 import { SheetControlsContext } from './BottomSheet';
@@ -23,9 +23,10 @@ export function SheetContent(props: SheetContentProps): ReactElement {
   const { title, description, footer, hasUnsavedChanges = false, isFullWidth = false, children } = props;
   const controls = use(SheetControlsContext);
   if (controls === null) throw new Error('SheetContent must be rendered inside BottomSheet');
-  const { requestClose, setHasUnsavedChanges, discardPrompt } = controls;
+  const { requestClose, setHasUnsavedChanges, setTitle, discardPrompt } = controls;
 
   useEffect(() => setHasUnsavedChanges(hasUnsavedChanges), [hasUnsavedChanges, setHasUnsavedChanges]);
+  useLayoutEffect(() => setTitle(title), [title, setTitle]);
 
   return (
     <>

@@ -63,7 +63,7 @@ export function NumberRow({ profile, kind, note, valueNote, onEdit }: NumberRowP
     <XStack borderTopWidth={1} borderColor="divider">
       <Touchable
         aria-label={[`${label} history`, ...captions].join(', ')}
-        onPress={() => router.push({ pathname: '/number/[kind]', params: { kind, sport } })}
+        onPress={() => router.navigate({ pathname: '/number/[kind]', params: { kind, sport } })}
         style={{ flex: 1, paddingLeft: space.gutter, paddingVertical: space.md }}
       >
         <XStack alignItems="center" gap="xxs">
