@@ -1,3 +1,4 @@
+import { sql } from 'drizzle-orm';
 import { bigint, json, pgTable, primaryKey, text, timestamp, uniqueIndex, uuid } from 'drizzle-orm/pg-core';
 
 import { accounts } from '../account/tables.js';
@@ -19,6 +20,9 @@ export const syncRecords = pgTable(
   },
   (table) => [
     primaryKey({ columns: [table.accountId, table.type, table.id] }),
-    uniqueIndex('sync_records_version_index').on(table.accountId, table.version),
+    // The predicate is always true. It keeps lookups by id off this index, with which they scan the whole account.
+    uniqueIndex('sync_records_version_index')
+      .on(table.accountId, table.version)
+      .where(sql`version > 0`),
   ],
 );
