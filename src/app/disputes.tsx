@@ -8,15 +8,12 @@ import { BackBar } from '../components/ui/BackBar';
 import { RefreshNotice } from '../components/ui/RefreshNotice';
 import { Screen } from '../components/ui/Screen';
 import { ScreenHeader } from '../components/ui/ScreenHeader';
+import { useDisputeRefresh, useDisputes } from '../hooks/useDisputes';
 import { useIsOnline } from '../hooks/useIsOnline';
-import { useRefresh } from '../hooks/useRefresh';
-import { useStoreValue } from '../hooks/useStoreValue';
-import { disputeListStore } from '../store/disputeStore';
-import { refreshDisputes, sendQueuedDisputes } from '../sync/disputes';
 
 export default function DisputesRoute(): ReactElement {
-  const disputes = useStoreValue(disputeListStore);
-  const refresh = useRefresh(['disputes'], () => sendQueuedDisputes().then(refreshDisputes));
+  const disputes = useDisputes();
+  const refresh = useDisputeRefresh();
   const isStale = !useIsOnline() || refresh.error !== null;
 
   const header = (

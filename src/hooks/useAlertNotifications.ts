@@ -1,12 +1,12 @@
-import { router } from 'expo-router';
 import { useEffect, useEffectEvent } from 'react';
 import { AppState } from 'react-native';
 
-import type { PushMessage } from '../services/push';
 import { useServices } from '../services/ServicesContext';
+import type { PushMessage } from '../services/push';
 import { refreshAlerts } from '../sync/alerts';
 import { reportUnexpectedError } from '../sync/runtimeServices';
 import { showSuccess } from './feedback';
+import { openRaceDetail } from './navigation';
 import { usePush } from './usePush';
 import { useTier } from './useTier';
 
@@ -18,7 +18,7 @@ function showPushMessage({ raceId, title }: PushMessage): void {
   refreshMatches();
   showSuccess(title, {
     label: 'View',
-    onPress: () => router.navigate({ pathname: '/race/[raceId]', params: { raceId } }),
+    onPress: () => openRaceDetail(raceId),
   });
 }
 

@@ -6,7 +6,7 @@ import { useAsyncAction } from './useAsyncAction';
 
 export type DictationProblem = 'denied' | 'unavailable' | 'noSpeech' | 'failed';
 
-export interface Dictation {
+interface Dictation {
   isListening: boolean;
   problem: DictationProblem | undefined;
   /** Appends the transcript to `existingText`. */

@@ -7,7 +7,7 @@ import { type AlertCriteria, hasSameCriteria } from '../lib/alerts/alertDraft';
 import { createAlert, updateAlert } from '../sync/alerts';
 import { showSuccess } from './feedback';
 import { useAlerts } from './useAlerts';
-import { useAsyncAction } from './useAsyncAction';
+import { type AsyncAction, useAsyncAction } from './useAsyncAction';
 import { usePush } from './usePush';
 
 /** Saves criteria to `savedAlert`, or else as a new alert. The first alert asks for the push permission. */
@@ -15,7 +15,7 @@ export function useSaveAlert(
   savedAlert: Alert | undefined,
   onSaved: () => void,
   onCreated: (() => void) | undefined,
-): ReturnType<typeof useAsyncAction<AlertCriteria>> {
+): AsyncAction<AlertCriteria> {
   const { alerts } = useAlerts();
   const { isRegistered, requestPermission } = usePush();
   const [newAlertId] = useState(randomUUID);

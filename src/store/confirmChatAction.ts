@@ -1,6 +1,5 @@
 import type { ProposedAction } from '../api/schema.generated';
-import { toCalendarDate } from '../lib/dates/calendarDate';
-import { getLastCompletedWeekStart } from '../lib/dates/weeks';
+import { getProposedWeekStart, type ProposedNumber } from '../lib/chat/proposedNumber';
 import { chatMessageCollection, reopenChatCard, updateChatCard } from './chatStore';
 import { todayStore } from './clockStore';
 import type { TrackingOutcome } from './commitTrackedRace';
@@ -20,8 +19,8 @@ function applyRaceAction(type: ProposedAction['type'], raceId: string): Tracking
   return type === 'add' ? trackRace(race) : registerRace(race);
 }
 
-function applyNumberAction(number: NonNullable<ProposedAction['number']>, proposedAt: string): TrackingOutcome {
-  const weekStart = number.kind === 'weeklyKm' ? getLastCompletedWeekStart(toCalendarDate(proposedAt)) : undefined;
+function applyNumberAction(number: ProposedNumber, proposedAt: string): TrackingOutcome {
+  const weekStart = getProposedWeekStart(number, proposedAt);
   const addedIds = addFitnessNumbers([{ ...number, weekStart }], 'chat');
 
   function undo(): TrackingOutcome {

@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { XStack, YStack } from 'tamagui';
+import { XStack } from 'tamagui';
 
 import { isConnectionError } from '../../api/ApiRequestError';
 import type { Alert } from '../../api/schema.generated';
@@ -9,8 +9,8 @@ import { useSearchContext } from '../../hooks/useSearchFilters';
 import { formatAlertScope, formatAlertTitle } from '../../lib/alerts/describeAlert';
 import { updateAlert } from '../../sync/alerts';
 import { IconTile } from '../ui/IconTile';
+import { RowText } from '../ui/RowText';
 import { Switch } from '../ui/Switch';
-import { Text } from '../ui/Text';
 import { Touchable } from '../ui/Touchable';
 
 export function AlertRow({ alert, onEdit }: { alert: Alert; onEdit: () => void }): ReactElement {
@@ -31,14 +31,11 @@ export function AlertRow({ alert, onEdit }: { alert: Alert; onEdit: () => void }
       <Touchable aria-label={`Edit ${title}, ${scope}`} onPress={() => onEdit()} style={{ flex: 1 }}>
         <XStack paddingLeft="gutter" paddingVertical="md" gap="md" alignItems="center">
           <IconTile icon={isActive ? 'bell' : 'bell-off'} tone={isActive ? 'accent' : 'neutral'} />
-          <YStack flex={1}>
-            <Text variant="heading" color={isActive ? 'text' : 'text-secondary'}>
-              {title}
-            </Text>
-            <Text variant="caption" color="text-secondary">
-              {isActive ? scope : `Off · ${scope}`}
-            </Text>
-          </YStack>
+          <RowText
+            title={title}
+            titleColor={isActive ? 'text' : 'text-secondary'}
+            caption={isActive ? scope : `Off · ${scope}`}
+          />
         </XStack>
       </Touchable>
       <Switch label={title} isOn={isActive} onChange={setActive} />

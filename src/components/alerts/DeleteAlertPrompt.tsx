@@ -5,8 +5,7 @@ import { showSuccess } from '../../hooks/feedback';
 import { useAsyncAction } from '../../hooks/useAsyncAction';
 import { formatAlertTitle } from '../../lib/alerts/describeAlert';
 import { deleteAlert } from '../../sync/alerts';
-import { Button } from '../ui/Button';
-import { SheetContent } from '../ui/SheetContent';
+import { ConfirmContent } from '../ui/ConfirmContent';
 import { AlertErrorBanner } from './AlertErrorBanner';
 
 interface DeleteAlertPromptProps {
@@ -23,17 +22,17 @@ export function DeleteAlertPrompt({ alert, onCancel, onDeleted }: DeleteAlertPro
     showSuccess('Alert deleted');
   });
   return (
-    <SheetContent
+    <ConfirmContent
       title="Delete this alert?"
-      description={`“${formatAlertTitle(alert)}” will stop looking for races. The ones it has sent you stay in your list.`}
-      footer={
-        <>
-          <Button label="Keep it" variant="soft" flex={1} onPress={onCancel} />
-          <Button label="Delete" variant="danger" flex={1} isBusy={isPending} onPress={run} />
-        </>
-      }
+      message={`“${formatAlertTitle(alert)}” will stop looking for races. The ones it has sent you stay in your list.`}
+      confirmLabel="Delete"
+      cancelLabel="Keep it"
+      isDestructive
+      isBusy={isPending}
+      onConfirm={run}
+      onCancel={onCancel}
     >
       {error && <AlertErrorBanner error={error} />}
-    </SheetContent>
+    </ConfirmContent>
   );
 }

@@ -1,10 +1,9 @@
 import type { ReactElement } from 'react';
-import { XStack, YStack } from 'tamagui';
 
 import { MONTHS } from '../../lib/alerts/alertDraft';
 import { formatMonth } from '../../lib/alerts/describeAlert';
 import { Chip } from '../ui/Chip';
-import { Text } from '../ui/Text';
+import { ChipGroup } from '../ui/ChipGroup';
 
 interface MonthsFieldProps {
   /** From 1 to 12. Empty matches any month. */
@@ -18,20 +17,17 @@ export function MonthsField({ value, onChange }: MonthsFieldProps): ReactElement
   }
 
   return (
-    <YStack>
-      <Text variant="captionStrong">When do you want to race?</Text>
-      <XStack role="group" aria-label="Months" flexWrap="wrap" columnGap="sm">
-        <Chip role="checkbox" label="Any month" isSelected={value.length === 0} onPress={() => onChange([])} />
-        {MONTHS.map((month) => (
-          <Chip
-            key={month}
-            role="checkbox"
-            label={formatMonth(month)}
-            isSelected={value.includes(month)}
-            onPress={() => toggleMonth(month)}
-          />
-        ))}
-      </XStack>
-    </YStack>
+    <ChipGroup title="When do you want to race?" label="Months" role="group">
+      <Chip role="checkbox" label="Any month" isSelected={value.length === 0} onPress={() => onChange([])} />
+      {MONTHS.map((month) => (
+        <Chip
+          key={month}
+          role="checkbox"
+          label={formatMonth(month)}
+          isSelected={value.includes(month)}
+          onPress={() => toggleMonth(month)}
+        />
+      ))}
+    </ChipGroup>
   );
 }

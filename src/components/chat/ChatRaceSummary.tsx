@@ -6,15 +6,15 @@ import { useUnitSystem } from '../../hooks/useAthlete';
 import { useRacePrediction } from '../../hooks/useRacePrediction';
 import { useToday } from '../../hooks/useToday';
 import { formatRaceDate } from '../../lib/dates/formatDate';
-import { FIT_LABELS, getFitLevel, getRowWarning } from '../../lib/prediction/predictionLabels';
 import type { Prediction } from '../../lib/prediction/predictRace';
-import { formatDurationRange } from '../../lib/units/duration';
+import { formatRowRange } from '../../lib/prediction/predictionLabels';
 import { formatDistance } from '../../lib/units/quantity';
-import { FIT_TONES, FitRing } from '../race/FitRing';
+import { FitRing } from '../race/FitRing';
+import { CUTOFF_BADGE, getFitBadge } from '../race/predictionBadges';
 import { Badge, type BadgeProps } from '../ui/Badge';
-import { joinUnbroken } from '../ui/joinUnbroken';
 import { Text } from '../ui/Text';
 import { Touchable } from '../ui/Touchable';
+import { joinUnbroken } from '../ui/joinUnbroken';
 
 interface ChatRaceSummaryProps {
   race: Race;
@@ -24,11 +24,7 @@ interface ChatRaceSummaryProps {
 }
 
 function getVerdict(prediction: Prediction): BadgeProps {
-  const warning = getRowWarning(prediction);
-  if (warning?.kind === 'cutoff') return { label: warning.label, tone: 'danger' };
-
-  const fitLevel = getFitLevel(prediction.fitScore);
-  return { label: FIT_LABELS[fitLevel], tone: FIT_TONES[fitLevel] };
+  return prediction.breakdown.isCutoffAtRisk ? CUTOFF_BADGE : getFitBadge(prediction.fitScore);
 }
 
 export function ChatRaceSummary({ race, actionLabel, onPress }: ChatRaceSummaryProps): ReactElement {
@@ -38,7 +34,7 @@ export function ChatRaceSummary({ race, actionLabel, onPress }: ChatRaceSummaryP
   // The city tells races of similar names apart, unless the name already says it.
   const city = race.city !== undefined && !race.name.includes(race.city) ? race.city : undefined;
   const facts = [date, distance, city];
-  const range = prediction ? formatDurationRange(prediction) : 'Add numbers to predict';
+  const range = formatRowRange(prediction);
   const verdict = prediction && getVerdict(prediction);
   const spokenFacts = [
     `${actionLabel} ${race.name}`,

@@ -4,13 +4,11 @@ import { YStack } from 'tamagui';
 
 import { hasErrorCode } from '../../api/ApiRequestError';
 import type { DictationProblem } from '../../hooks/useDictation';
-import { Banner } from '../ui/Banner';
-
-type Notice = Parameters<typeof Banner>[0];
+import { Banner, type BannerProps } from '../ui/Banner';
 
 const OFFLINE_TITLE = 'Chat is offline';
 
-const DICTATION_NOTICES: Record<DictationProblem, Notice> = {
+const DICTATION_NOTICES: Record<DictationProblem, BannerProps> = {
   denied: {
     icon: 'mic-off',
     tone: 'warning',
@@ -30,7 +28,7 @@ interface NoticeCauses {
 }
 
 /** The one thing that the athlete most needs to know about the composer, if any. */
-export function getComposerNotice({ isOnline, sendError, dictationProblem }: NoticeCauses): Notice | undefined {
+export function getComposerNotice({ isOnline, sendError, dictationProblem }: NoticeCauses): BannerProps | undefined {
   if (dictationProblem) return DICTATION_NOTICES[dictationProblem];
   if (sendError === undefined) {
     const message = 'You can still confirm cards. Send new messages when you’re back online.';
@@ -44,7 +42,7 @@ export function getComposerNotice({ isOnline, sendError, dictationProblem }: Not
   return { icon: 'alert-circle', tone: 'danger', title, message: 'Your message is still here. Try sending it again.' };
 }
 
-export function ComposerNotice({ notice }: { notice: Notice }): ReactElement {
+export function ComposerNotice({ notice }: { notice: BannerProps }): ReactElement {
   return (
     <YStack paddingHorizontal="gutter" paddingVertical="xs">
       <Banner {...notice} />

@@ -2,35 +2,28 @@ import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { XStack, YStack } from 'tamagui';
 
-import type { ProposedAction } from '../../api/schema.generated';
 import { useUnitSystem } from '../../hooks/useAthlete';
-import { useAffectedRace, useEditedProfile } from '../../hooks/useEditPreview';
+import { useEditEffect } from '../../hooks/useEditPreview';
 import { useFitnessProfile } from '../../hooks/useFitness';
-import { useToday } from '../../hooks/useToday';
-import { toCalendarDate } from '../../lib/dates/calendarDate';
+import { getProposedWeekStart, type ProposedNumber } from '../../lib/chat/proposedNumber';
 import { formatWeekRange } from '../../lib/dates/formatDate';
-import { getLastCompletedWeekStart } from '../../lib/dates/weeks';
+import { findCurrentEntry } from '../../lib/fitness/currentNumbers';
 import { formatNumberValue, getNumberLabel } from '../../lib/fitness/numberLabels';
-import { predictRace } from '../../lib/prediction/predictRace';
 import type { ChatMessage } from '../../lib/records';
 import { formatDurationRange } from '../../lib/units/duration';
 import { Text } from '../ui/Text';
 import { ProposalCard } from './ProposalCard';
 import { SettledCard } from './SettledCard';
 
-type ProposedNumber = NonNullable<ProposedAction['number']>;
-
 function GoalRaceEffect({ number }: { number: ProposedNumber & { weekStart?: string } }): ReactElement | null {
-  const race = useAffectedRace(number.sport, undefined);
-  const { summary } = useEditedProfile(number.sport, [{ ...number, isChanged: true }]);
-  const today = useToday();
-  if (!race || !summary) return null;
+  const effect = useEditEffect(number.sport, [{ ...number, isChanged: true }]);
+  if (!effect?.after) return null;
 
-  const prediction = predictRace(race, summary, today);
+  const { raceName, after: prediction } = effect;
   return (
     <YStack padding="md" gap="xxs" borderRadius="md" backgroundColor="inset">
       <Text variant="caption" color="text-secondary">
-        {race.name} would be
+        {raceName} would be
       </Text>
       <Text variant="captionStrong">
         {formatDurationRange(prediction)} · readiness {prediction.readiness}
@@ -42,11 +35,8 @@ function GoalRaceEffect({ number }: { number: ProposedNumber & { weekStart?: str
 export function NumberActionCard({ message, number }: { message: ChatMessage; number: ProposedNumber }): ReactElement {
   const { kind, sport, value } = number;
   const unitSystem = useUnitSystem();
-  const { entryByKind, entryByWeekStart } = useFitnessProfile(sport);
-
-  const lastWeekStart = getLastCompletedWeekStart(toCalendarDate(message.at));
-  const weekStart = kind === 'weeklyKm' ? lastWeekStart : undefined;
-  const currentEntry = kind === 'weeklyKm' ? entryByWeekStart.get(lastWeekStart) : entryByKind[kind];
+  const weekStart = getProposedWeekStart(number, message.at);
+  const currentEntry = findCurrentEntry(useFitnessProfile(sport), kind, weekStart);
   const label = weekStart ? `Weekly ${sport} distance, ${formatWeekRange(weekStart)}` : getNumberLabel(kind, sport);
   const newValue = formatNumberValue(kind, value, unitSystem);
 

@@ -1,11 +1,10 @@
 import type { ReactElement } from 'react';
-import { YStack } from 'tamagui';
 
 import { isWithinDoubleTap } from '../../store/core/doubleTap';
 import type { ColorRole } from '../../theme/palettes';
 import { Card } from '../ui/Card';
 import { Icon, type IconName } from '../ui/Icon';
-import { Text } from '../ui/Text';
+import { RowText } from '../ui/RowText';
 import { Touchable } from '../ui/Touchable';
 
 const OUTCOME_ICONS = {
@@ -33,14 +32,7 @@ export function SettledCard({ outcome, title, status, link }: SettledCardProps):
       backgroundColor={isConfirmed ? 'surface' : 'background'}
     >
       <Icon {...OUTCOME_ICONS[outcome]} />
-      <YStack flex={1}>
-        <Text variant="heading" color={isConfirmed ? 'text' : 'text-secondary'}>
-          {title}
-        </Text>
-        <Text variant="caption" color="text-secondary">
-          {status}
-        </Text>
-      </YStack>
+      <RowText title={title} titleColor={isConfirmed ? 'text' : 'text-secondary'} caption={status} />
       {link && <Icon name="chevron-right" color="text-secondary" size={18} />}
     </Card>
   );

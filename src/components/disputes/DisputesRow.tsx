@@ -1,14 +1,13 @@
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 
-import { useStoreValue } from '../../hooks/useStoreValue';
-import { disputeListStore } from '../../store/disputeStore';
+import { useDisputes } from '../../hooks/useDisputes';
 import { IconTile } from '../ui/IconTile';
 import { ListRow } from '../ui/ListRow';
 import { summarizeDisputes } from './disputeStatuses';
 
 export function DisputesRow(): ReactElement {
-  const disputes = useStoreValue(disputeListStore);
+  const disputes = useDisputes();
   return (
     <ListRow
       title="Disputes"

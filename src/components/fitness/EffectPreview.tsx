@@ -1,20 +1,13 @@
 import type { ReactElement } from 'react';
 import { XStack, YStack } from 'tamagui';
 
+import type { EditEffect } from '../../hooks/useEditPreview';
 import { describeEffect } from '../../lib/prediction/describeEffect';
 import type { Prediction } from '../../lib/prediction/predictRace';
 import { formatDurationRange } from '../../lib/units/duration';
 import { SummaryCard } from '../ui/Card';
 import { Divider } from '../ui/Divider';
 import { Text } from '../ui/Text';
-
-interface EffectPreviewProps {
-  raceName: string;
-  /** Undefined while numbers are missing. */
-  before: Prediction | undefined;
-  /** Undefined until the form holds a valid change that gives a prediction. */
-  after: Prediction | undefined;
-}
 
 function PredictionLine({ prediction, isAfter = false }: { prediction?: Prediction; isAfter?: boolean }): ReactElement {
   const label = isAfter ? 'After saving' : 'Now';
@@ -47,7 +40,7 @@ function PredictionLine({ prediction, isAfter = false }: { prediction?: Predicti
 }
 
 /** A race's range and readiness before and after a change. The summary comes first, to stay above the keyboard. */
-export function EffectPreview({ raceName, before, after }: EffectPreviewProps): ReactElement {
+export function EffectPreview({ raceName, before, after }: EditEffect): ReactElement {
   return (
     <SummaryCard padding="lg" gap="sm">
       <YStack>

@@ -3,7 +3,7 @@ import { type ReactElement, useState } from 'react';
 import type { Race } from '../../api/schema.generated';
 import { showUndoableSuccess } from '../../hooks/feedback';
 import { useUnitSystem } from '../../hooks/useAthlete';
-import { useAffectedRace, useEditedProfile } from '../../hooks/useEditPreview';
+import { useEditedProfile, useEditEffect } from '../../hooks/useEditPreview';
 import { useFitnessProfile } from '../../hooks/useFitness';
 import { type NumberForm, useNumberForm } from '../../hooks/useNumberForm';
 import { useToday } from '../../hooks/useToday';
@@ -12,7 +12,6 @@ import { getNumberLabel } from '../../lib/fitness/numberLabels';
 import { getPowerByKind } from '../../lib/fitness/powerCurve';
 import type { NumberEdit, NumberInput, NumberTarget } from '../../lib/forms/numberForm';
 import { buildSheetForm, selectEditsToSave } from '../../lib/forms/numberSheetForm';
-import { predictRace } from '../../lib/prediction/predictRace';
 import { saveNumberEdits } from '../../store/numberEdits';
 import { BottomSheet } from '../ui/BottomSheet';
 import { Button } from '../ui/Button';
@@ -57,11 +56,10 @@ function NumberEditor({ target, previewRace, onClose }: NumberSheetProps & { tar
   // Fixed on opening, so that neither a sync nor midnight changes the fields while the athlete types.
   const [definition] = useState(() => buildSheetForm(target, currentProfile, unitSystem, today));
   const form = useNumberForm(definition);
-  const editedProfile = useEditedProfile(sport, selectEditsToSave(form.edits));
-  const race = useAffectedRace(sport, previewRace);
+  const editsToSave = selectEditsToSave(form.edits);
+  const editedProfile = useEditedProfile(sport, editsToSave);
+  const effect = useEditEffect(sport, editsToSave, previewRace);
   const isPredictionInput = kind !== 'mass' || sport === 'ride';
-  const before = race && currentProfile.summary && predictRace(race, currentProfile.summary, today);
-  const after = race && editedProfile.summary && predictRace(race, editedProfile.summary, today);
 
   function save(edits: NumberEdit[]): void {
     const undo = saveNumberEdits(selectEditsToSave(edits));
@@ -78,8 +76,8 @@ function NumberEditor({ target, previewRace, onClose }: NumberSheetProps & { tar
     >
       <NumberFields form={form} inputs={definition.inputs} />
       {kind.startsWith('power') && <PowerCurveWarning powerByKind={getPowerByKind(editedProfile)} />}
-      {race && isPredictionInput && (before || after) ? (
-        <EffectPreview raceName={race.name} before={before} after={form.isValid ? after : undefined} />
+      {isPredictionInput && (effect?.before || effect?.after) ? (
+        <EffectPreview {...effect} after={form.isValid ? effect.after : undefined} />
       ) : (
         kind === 'thresholdPace' && <EquivalentTimesCard paceSecPerKm={form.edits[0]?.value} />
       )}

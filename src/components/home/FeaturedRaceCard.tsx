@@ -13,6 +13,7 @@ import { formatConservativeTime, LIMITER_LABELS } from '../../lib/prediction/pre
 import type { TrackedRaceView } from '../../lib/tracking/trackedRaceView';
 import { formatDurationRange } from '../../lib/units/duration';
 import { formatDistance } from '../../lib/units/quantity';
+import { CUTOFF_BADGE } from '../race/predictionBadges';
 import { Badge } from '../ui/Badge';
 import { Button } from '../ui/Button';
 import { SummaryCard } from '../ui/Card';
@@ -83,7 +84,7 @@ function PredictedFinish({ prediction, onPress }: { prediction: Prediction; onPr
         <Text variant="label" color="text-secondary">
           Predicted finish
         </Text>
-        {prediction.breakdown.isCutoffAtRisk && <Badge label="Cutoff at risk" tone="danger" />}
+        {prediction.breakdown.isCutoffAtRisk && <Badge {...CUTOFF_BADGE} />}
       </XStack>
       <FittedFigure>{formatDurationRange(prediction)}</FittedFigure>
       <Text variant="caption" color="text-secondary">

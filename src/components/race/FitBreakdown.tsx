@@ -3,14 +3,13 @@ import type { ReactElement } from 'react';
 import { useFitnessProfile } from '../../hooks/useFitness';
 import { formatWeekRange } from '../../lib/dates/formatDate';
 import { listFitAdjustments, listReadinessTerms } from '../../lib/prediction/explainFit';
-import { FIT_LABELS, getFitLevel } from '../../lib/prediction/predictionLabels';
 import { Badge } from '../ui/Badge';
 import { Divider } from '../ui/Divider';
-import { joinUnbroken } from '../ui/joinUnbroken';
 import { ListRow } from '../ui/ListRow';
 import { SectionHeader } from '../ui/SectionHeader';
-import { FIT_TONES } from './FitRing';
+import { joinUnbroken } from '../ui/joinUnbroken';
 import type { BreakdownProps } from './TimeBreakdown';
+import { getFitBadge } from './predictionBadges';
 
 const EDITED_KINDS = { weekly: 'weeklyKm', longest: 'longestKm', freshness: undefined } as const;
 
@@ -18,7 +17,7 @@ const EDITED_KINDS = { weekly: 'weeklyKm', longest: 'longestKm', freshness: unde
 export function FitBreakdown({ inputs, onEdit }: BreakdownProps): ReactElement {
   const { race, prediction } = inputs;
   const { averagedWeeks } = useFitnessProfile(race.sport);
-  const fitLevel = getFitLevel(prediction.fitScore);
+
   const adjustments = listFitAdjustments(prediction);
   // The current weeks are not those behind a frozen prediction.
   const weekRanges = onEdit && averagedWeeks.map(({ weekStart }) => formatWeekRange(weekStart));
@@ -27,7 +26,7 @@ export function FitBreakdown({ inputs, onEdit }: BreakdownProps): ReactElement {
     <>
       <Divider between="sections" />
       <SectionHeader title={`Why your fit is ${prediction.fitScore}`}>
-        <Badge label={FIT_LABELS[fitLevel]} tone={FIT_TONES[fitLevel]} />
+        <Badge {...getFitBadge(prediction.fitScore)} />
       </SectionHeader>
       {listReadinessTerms(inputs).map(({ factor, label, detail, points, maxPoints }) => {
         const kind = EDITED_KINDS[factor];

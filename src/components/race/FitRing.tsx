@@ -1,12 +1,8 @@
 import type { ReactElement } from 'react';
 
-import { type FitLevel, getFitLevel } from '../../lib/prediction/predictionLabels';
+import { getFitLevel } from '../../lib/prediction/predictionLabels';
 import { ScoreRing } from '../ui/ScoreRing';
-
-export const FIT_TONES = { good: 'success', stretch: 'warning', notYet: 'danger' } as const satisfies Record<
-  FitLevel,
-  string
->;
+import { FIT_TONES } from './predictionBadges';
 
 /** Without a score the ring is empty. */
 export function FitRing({ score }: { score?: number }): ReactElement {

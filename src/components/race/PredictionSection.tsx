@@ -5,6 +5,7 @@ import type { RaceDetail } from '../../api/schema.generated';
 import { useUnitSystem } from '../../hooks/useAthlete';
 import { useRacePrediction } from '../../hooks/useRacePrediction';
 import type { NumberTarget } from '../../lib/forms/numberForm';
+import { CUTOFF_WARNING } from '../../lib/prediction/predictionLabels';
 import { formatHoursAndMinutes, SECONDS_PER_MINUTE } from '../../lib/units/duration';
 import { FreshnessPrompt } from '../fitness/FreshnessPrompt';
 import { MissingNumbersCard } from '../fitness/MissingNumbersCard';
@@ -39,7 +40,7 @@ export function PredictionSection({ race }: { race: RaceDetail }): ReactElement 
           <Banner
             icon="clock"
             tone="warning"
-            title="Cutoff at risk"
+            title={CUTOFF_WARNING}
             message={`The course closes after ${formatHoursAndMinutes(race.cutoffMin * SECONDS_PER_MINUTE)}, and on a hard day you could need ${formatHoursAndMinutes(prediction.conservativeSec)}.`}
           />
         )}

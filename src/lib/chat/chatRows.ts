@@ -16,7 +16,7 @@ export function buildChatRows(messages: ChatMessage[], today: string): ChatRow[]
   const rows: ChatRow[] = [];
   let lastDate: string | undefined;
   for (const message of messages) {
-    const date = toCalendarDate(new Date(message.at));
+    const date = toCalendarDate(message.at);
     if (date !== lastDate) rows.push({ type: 'day', key: `day:${date}`, label: formatDayLabel(date, today) });
     rows.push({ type: 'message', key: message.id, message });
     lastDate = date;

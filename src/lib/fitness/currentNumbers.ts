@@ -39,6 +39,15 @@ export function getCurrentNumbers(entries: readonly FitnessNumber[], sport: Spor
   return { entryByKind, entryByWeekStart, lastEnteredAt: newestEntry?.enteredAt };
 }
 
+/** The current entry of one number. `weeklyKm` has none without `weekStart`. */
+export function findCurrentEntry(
+  numbers: CurrentNumbers,
+  kind: FitnessNumberKind,
+  weekStart = '',
+): FitnessNumber | undefined {
+  return kind === 'weeklyKm' ? numbers.entryByWeekStart.get(weekStart) : numbers.entryByKind[kind];
+}
+
 /** Every entry of one number, newest first. Without `weekStart`, `weeklyKm` lists the entries of all weeks. */
 export function listNumberHistory(
   entries: readonly FitnessNumber[],

@@ -1,8 +1,9 @@
 import type { FitnessNumberKind, Sport, UnitSystem } from '../../api/schema.generated';
 import { listCompletedWeekStarts } from '../dates/weeks';
+import { findCurrentEntry } from '../fitness/currentNumbers';
 import type { FitnessProfile } from '../fitness/summarizeFitness';
-import { getFitnessNumberField } from './fitnessNumberFields';
 import type { InputField } from './InputField';
+import { getFitnessNumberField } from './fitnessNumberFields';
 import { getQuantityField } from './quantityFields';
 import { EMPTY_RECENT_RACE_TEXTS, readRecentRace } from './recentRace';
 
@@ -42,11 +43,6 @@ interface NumberFormReading {
   errorByName: Record<string, string>;
 }
 
-function getStoredValue(profile: FitnessProfile, kind: NumberTarget['kind'], weekStart = ''): number | undefined {
-  if (kind === 'mass') return profile.massKg;
-  return (kind === 'weeklyKm' ? profile.entryByWeekStart.get(weekStart) : profile.entryByKind[kind])?.value;
-}
-
 export function buildNumberInput(
   profile: FitnessProfile,
   unitSystem: UnitSystem,
@@ -59,7 +55,7 @@ export function buildNumberInput(
     weekStart,
     name: weekStart === undefined ? kind : `week-${weekStart}`,
     field: kind === 'mass' ? getQuantityField('mass', unitSystem) : getFitnessNumberField(kind, unitSystem),
-    storedValue: getStoredValue(profile, kind, weekStart),
+    storedValue: kind === 'mass' ? profile.massKg : findCurrentEntry(profile, kind, weekStart)?.value,
   };
 }
 

@@ -8,6 +8,8 @@ const MAX_UNFLAGGED_CONSERVATIVE_RATIO = 1.25;
 
 export type FitLevel = 'good' | 'stretch' | 'notYet';
 
+export const CUTOFF_WARNING = 'Cutoff at risk';
+
 export const FIT_LABELS: Record<FitLevel, string> = { good: 'Good fit', stretch: 'A stretch', notYet: 'Not yet' };
 
 export const LIMITER_LABELS: Record<Limiter, string> = {
@@ -30,7 +32,7 @@ export function formatConservativeTime(conservativeSec: number): string {
 /** The badge that a race row shows instead of the limiter, if any. */
 export function getRowWarning(prediction: Prediction): { kind: 'cutoff' | 'conservative'; label: string } | undefined {
   const { breakdown, conservativeSec, midSec } = prediction;
-  if (breakdown.isCutoffAtRisk) return { kind: 'cutoff', label: 'Cutoff at risk' };
+  if (breakdown.isCutoffAtRisk) return { kind: 'cutoff', label: CUTOFF_WARNING };
   if (conservativeSec <= MAX_UNFLAGGED_CONSERVATIVE_RATIO * midSec) return undefined;
   return { kind: 'conservative', label: `Allow ${formatHoursAndMinutes(conservativeSec)}` };
 }
