@@ -17,15 +17,14 @@ export function createSyncRoutes({ database, getNow }: Dependencies): Route[] {
     createRoute(syncEndpoints.syncRecords, async ({ session: { accountId }, body }) => {
       assertOwnAthlete(body.records, accountId);
       await saveTimeZone(database, accountId, body.timeZone);
-      const versionBound = await runWithAccountLock(database, accountId, async (transaction, account) => {
+      return runWithAccountLock(database, accountId, async (transaction, account) => {
         const now = getNow();
         await storeRecords(transaction, account, body.records, now);
-        return getVersionBound(account, now);
-      });
 
-      // A cursor above the bound was not issued by this database, and would hide new changes.
-      const cursorVersion = Number(body.cursor ?? 0);
-      return readChanges(database, accountId, cursorVersion <= versionBound ? cursorVersion : 0);
+        // A cursor above the bound was not issued by this database, and would hide new changes.
+        const cursorVersion = Number(body.cursor ?? 0);
+        return readChanges(transaction, accountId, cursorVersion <= getVersionBound(account, now) ? cursorVersion : 0);
+      });
     }),
   ];
 }
