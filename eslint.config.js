@@ -3,6 +3,7 @@ const expoConfig = require('eslint-config-expo/flat');
 const typescriptEslint = require('typescript-eslint');
 
 const TEST_FILES = ['**/*.test.{ts,tsx}', 'test/**', 'e2e/**', 'server/test/**'];
+const TEST_GLOBALS = 'jest describe it expect beforeAll afterAll beforeEach afterEach Buffer __dirname'.split(' ');
 
 /** The layers of `src/`, highest first. A layer imports only from the layers after it. */
 const LAYERS = [['app'], ['components'], ['hooks'], ['sync'], ['store'], ['storage', 'api', 'services'], ['lib']];
@@ -92,9 +93,16 @@ module.exports = defineConfig([
     languageOptions: { globals: { __dirname: 'readonly' } },
   },
   {
-    // `jest.mock` factories and isolated modules load with `require`.
     files: TEST_FILES,
-    rules: { '@typescript-eslint/no-require-imports': 'off' },
+    languageOptions: {
+      globals: Object.fromEntries(TEST_GLOBALS.map((name) => [name, 'readonly'])),
+    },
+    rules: {
+      // The type checker does not read tests.
+      'no-undef': 'error',
+      // `jest.mock` factories and isolated modules load with `require`.
+      '@typescript-eslint/no-require-imports': 'off',
+    },
   },
   {
     // Playwright fixtures call a parameter named `use`, which is not a React hook.

@@ -3,6 +3,7 @@ import { listAccountKeys, openSettings, readSharedFile } from '../support/accoun
 import { API_URL } from '../support/addresses';
 import { getVisibleText, openApp, openAppWith, openTab, setOffline, signIn } from '../support/app';
 import { pressButton, pressSheetButton } from '../support/controls';
+import { failRequests } from '../support/network';
 import { expect, test as baseTest } from '../support/test';
 
 const test = baseTest.extend({

@@ -34,7 +34,7 @@ test('a push refreshes the matches and opens its race', async ({ page }) => {
   await expect(page.getByRole('radio', { name: 'Matches (0)' })).toBeVisible();
   const [raceId] = await importMatchingRaces(email, 1);
 
-  await page.evaluate((message) => startworthyDev.deliverPush(message), { raceId, title: 'A new race matches' });
+  await page.evaluate((message) => window.startworthyDev.deliverPush(message), { raceId, title: 'A new race matches' });
   await page.getByRole('button', { name: 'View' }).click();
 
   await expect(page.getByRole('heading', { name: 'Riverside Half', level: 1 })).toBeVisible();

@@ -52,7 +52,7 @@ test('a message can have 500 characters and no more', async ({ page }) => {
 
 test('dictation completes a suggestion', async ({ page }) => {
   await openChatWith(page);
-  await page.evaluate(() => (startworthyDev.nextTranscript = 'the trafford ten k'));
+  await page.evaluate(() => (window.startworthyDev.nextTranscript = 'the trafford ten k'));
 
   await page.getByRole('button', { name: 'I registered for…' }).click();
   await page.getByRole('button', { name: 'Dictate' }).click();
@@ -62,7 +62,7 @@ test('dictation completes a suggestion', async ({ page }) => {
 
 test('a denied microphone leaves text working', async ({ page }) => {
   await openChatWith(page);
-  await page.evaluate(() => (startworthyDev.isMicrophoneDenied = true));
+  await page.evaluate(() => (window.startworthyDev.isMicrophoneDenied = true));
 
   await page.getByRole('button', { name: 'Dictate' }).click();
   await expect(page.getByText('The microphone is off')).toBeVisible();

@@ -20,7 +20,7 @@ test('the first alert', async ({ page }) => {
   await captureScreen(page, 'alert-sheet-offline');
 
   await setOffline(page, false);
-  await page.evaluate(() => (startworthyDev.isPushDenied = true));
+  await page.evaluate(() => (window.startworthyDev.isPushDenied = true));
   await page.getByRole('button', { name: 'Set alert' }).click();
   await expect(page.getByText('Alerts show in the app only')).toBeVisible();
   await captureScreen(page, 'alerts-without-push');

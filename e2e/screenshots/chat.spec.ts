@@ -30,7 +30,7 @@ test('chat composer states', async ({ page }) => {
   await sendMessage(page, 'how fast will I be?');
   await page.evaluate(() => {
     // Zero-width words keep the dictation running during the capture.
-    startworthyDev.nextTranscript = `put the Great North Run on my list please ${'\u200b '.repeat(400)}`;
+    window.startworthyDev.nextTranscript = `put the Great North Run on my list please ${'\u200b '.repeat(400)}`;
   });
   await page.getByRole('button', { name: 'Dictate' }).click();
   await expect(page.getByText(/list please/)).toBeVisible();
@@ -38,7 +38,7 @@ test('chat composer states', async ({ page }) => {
   await page.getByRole('button', { name: 'Stop dictation' }).click();
 
   await getMessageField(page).fill('');
-  await page.evaluate(() => (startworthyDev.isMicrophoneDenied = true));
+  await page.evaluate(() => (window.startworthyDev.isMicrophoneDenied = true));
   await page.getByRole('button', { name: 'Dictate' }).click();
   await captureScreen(page, 'chat-microphone-denied');
 

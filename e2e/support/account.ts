@@ -3,7 +3,6 @@ import type { Page } from '@playwright/test';
 
 import { API_URL } from './addresses';
 import { openTab } from './app';
-import { failRequests } from './network';
 import { pressButton } from './controls';
 
 export async function openEmailScreen(page: Page) {
