@@ -1,14 +1,13 @@
 import path from 'node:path';
 import { chromium } from '@playwright/test';
 
+import { palettes } from '../src/theme/palettes';
 import { findChromium } from './findChromium';
 
 const SIZE_PX = 1024;
 const OUTPUT_DIRECTORY = path.resolve(__dirname, '../assets');
 
-const NAVY = '#16233b';
-const LIME = '#c8f169';
-const WHITE = '#ffffff';
+const { background: NAVY, accent: LIME, text: WHITE } = palettes.light_summary;
 
 /** The range bar bent into an S, centred on the origin and drawn from the bottom left to the top right. */
 const BAR_PATH = 'M-196 224H88a112 112 0 0 0 0-224H-88a112 112 0 0 1 0-224H196';

@@ -1,20 +1,17 @@
 import { type ReactElement, useState } from 'react';
-import { useColorScheme, View } from 'react-native';
+import { View } from 'react-native';
 import Svg, { Circle, Path, Polyline } from 'react-native-svg';
 
 import type { CourseMapProps } from '../../src/services/device';
+import { usePalette } from '../../src/theme/usePalette';
 import { projectCoursePath } from './projectCoursePath';
 
 const GRID_SPACING = 24;
-const COLORS = {
-  light: { background: '#f2f4f7', grid: '#e4e6ea' },
-  dark: { background: '#1c273b', grid: '#26324a' },
-};
 
 /** The browser has no map tiles, so this plots the route or the start on a plain grid. */
 export function PreviewCourseMap({ raceName, start, coursePath, color, height }: CourseMapProps): ReactElement {
   const [width, setWidth] = useState(0);
-  const colors = useColorScheme() === 'dark' ? COLORS.dark : COLORS.light;
+  const palette = usePalette();
   const points = projectCoursePath(coursePath?.length ? coursePath : [start], width, height);
   const [startPoint] = points;
 
@@ -22,12 +19,12 @@ export function PreviewCourseMap({ raceName, start, coursePath, color, height }:
     <View
       role="img"
       aria-label={`Map of ${raceName}`}
-      style={{ height, backgroundColor: colors.background }}
+      style={{ height, backgroundColor: palette.inset }}
       onLayout={(event) => setWidth(event.nativeEvent.layout.width)}
     >
       {width > 0 && startPoint !== undefined && (
         <Svg width={width} height={height}>
-          <Path d={buildGridPath(width, height)} stroke={colors.grid} />
+          <Path d={buildGridPath(width, height)} stroke={palette.divider} />
           <Polyline
             points={points.map(({ x, y }) => `${x},${y}`).join(' ')}
             fill="none"
@@ -37,7 +34,7 @@ export function PreviewCourseMap({ raceName, start, coursePath, color, height }:
             strokeLinejoin="round"
           />
           <Circle cx={startPoint.x} cy={startPoint.y} r={points.length > 1 ? 13 : 28} fill={color} opacity={0.14} />
-          <Circle cx={startPoint.x} cy={startPoint.y} r={8} fill={color} stroke={colors.background} strokeWidth={3} />
+          <Circle cx={startPoint.x} cy={startPoint.y} r={8} fill={color} stroke={palette.inset} strokeWidth={3} />
         </Svg>
       )}
     </View>

@@ -23,7 +23,7 @@ export function useEditedProfile(sport: Sport, edits: NumberEdit[]): FitnessProf
 }
 
 /** `preferredRace`, or else the goal race, provided that the numbers of `sport` still change its prediction. */
-export function useAffectedRace(sport: Sport, preferredRace: Race | undefined): Race | undefined {
+function useAffectedRace(sport: Sport, preferredRace: Race | undefined): Race | undefined {
   const preferredView = useTrackedRace(preferredRace?.id ?? '');
   const goalView = useGoalRace();
   const candidates = [preferredView ?? { race: preferredRace, frozenPrediction: undefined }, goalView];

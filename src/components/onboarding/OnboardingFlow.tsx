@@ -1,6 +1,7 @@
 import { type ReactElement, useState } from 'react';
 
 import { useAthlete } from '../../hooks/useAthlete';
+import { useHasJustChanged } from '../../hooks/useHasJustChanged';
 import { completeOnboardingStep, ONBOARDING_STEP_COUNT } from '../../store/athleteStore';
 import { BasicsStep } from './BasicsStep';
 import { PaceStep } from './PaceStep';
@@ -11,8 +12,10 @@ import { TrainingStep } from './TrainingStep';
 export function OnboardingFlow(): ReactElement {
   const { sport, completedOnboardingStepCount } = useAthlete();
   const [stepNumber, setStepNumber] = useState(Math.min(completedOnboardingStepCount + 1, ONBOARDING_STEP_COUNT));
+  const hasJustOpened = useHasJustChanged(stepNumber);
   const navigation = {
     stepNumber,
+    hasJustOpened,
     goBack: () => setStepNumber(stepNumber - 1),
     goForward: () => {
       completeOnboardingStep(stepNumber);

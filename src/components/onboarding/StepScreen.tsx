@@ -1,4 +1,4 @@
-import { type ReactElement, type ReactNode, useEffect, useState } from 'react';
+import { type ReactElement, type ReactNode, useState } from 'react';
 import { XStack, YStack } from 'tamagui';
 
 import { useAndroidBack } from '../../hooks/useAndroidBack';
@@ -14,12 +14,11 @@ import { ProgressBar } from '../ui/ProgressBar';
 import { Screen } from '../ui/Screen';
 import { Text } from '../ui/Text';
 
-/** Each step has its buttons in the same position, so the second tap of a double tap would act on the next step. */
-const BUTTON_DELAY_MS = 350;
-
 export interface StepNavigation {
   /** From 1. */
   stepNumber: number;
+  /** Each step has its buttons in the same position, so the second tap of a double tap would act on the next step. */
+  hasJustOpened: boolean;
   goBack: () => void;
   goForward: () => void;
 }
@@ -33,16 +32,10 @@ interface StepScreenProps {
 }
 
 export function StepScreen({ navigation, question, explanation, form, children }: StepScreenProps): ReactElement {
-  const { stepNumber, goBack, goForward } = navigation;
+  const { stepNumber, hasJustOpened, goBack, goForward } = navigation;
   const isFirstStep = stepNumber === 1;
   const stepLabel = `Step ${stepNumber} of ${ONBOARDING_STEP_COUNT}`;
   const [isConfirmingSkip, setIsConfirmingSkip] = useState(false);
-  const [areButtonsEnabled, setAreButtonsEnabled] = useState(false);
-
-  useEffect(() => {
-    const timeout = setTimeout(() => setAreButtonsEnabled(true), BUTTON_DELAY_MS);
-    return () => clearTimeout(timeout);
-  }, []);
 
   function saveAndGoBack(): void {
     replaceNumbers(form.edits);
@@ -76,10 +69,10 @@ export function StepScreen({ navigation, question, explanation, form, children }
         label="Skip"
         variant="soft"
         flex={1}
-        isDisabled={!areButtonsEnabled}
+        isDisabled={hasJustOpened}
         onPress={form.hasUnsavedText ? () => setIsConfirmingSkip(true) : goForward}
       />
-      <Button label="Continue" flex={2} isDisabled={!areButtonsEnabled} onPress={() => form.submit(saveAndGoForward)} />
+      <Button label="Continue" flex={2} isDisabled={hasJustOpened} onPress={() => form.submit(saveAndGoForward)} />
     </XStack>
   );
 

@@ -1,19 +1,18 @@
 import type { ReactElement } from 'react';
 import { XStack, YStack } from 'tamagui';
 
-import { showSuccess } from '../../hooks/feedback';
+import { showUndoableSuccess } from '../../hooks/feedback';
 import { useUnitSystem } from '../../hooks/useAthlete';
-import { useAffectedRace, useEditedProfile } from '../../hooks/useEditPreview';
+import { useEditEffect } from '../../hooks/useEditPreview';
 import { useFitnessProfile } from '../../hooks/useFitness';
-import { useToday } from '../../hooks/useToday';
 import type { NumberEdit } from '../../lib/forms/numberForm';
-import { predictRace } from '../../lib/prediction/predictRace';
 import type { PaceSuggestion } from '../../lib/results/paceSuggestion';
 import { formatPace, formatPaceWithUnit, getPaceUnit } from '../../lib/units/pace';
 import { saveNumberEdits } from '../../store/numberEdits';
 import { EffectPreview } from '../fitness/EffectPreview';
 import { EquivalentTimesCard } from '../fitness/EquivalentTimesCard';
 import { Button } from '../ui/Button';
+import { Figure } from '../ui/Figure';
 import { Icon } from '../ui/Icon';
 import { SheetContent } from '../ui/SheetContent';
 import { Text } from '../ui/Text';
@@ -25,18 +24,15 @@ interface PaceOfferProps {
 
 /** Offers the threshold pace that a result implies, with its effect on the goal race. */
 export function PaceOffer({ suggestion, onClose }: PaceOfferProps): ReactElement {
-  const today = useToday();
   const unitSystem = useUnitSystem();
   const edit: NumberEdit = { kind: 'thresholdPace', sport: 'run', value: suggestion.secPerKm, isChanged: true };
-  const { summary, entryByKind } = useFitnessProfile('run');
-  const editedSummary = useEditedProfile('run', [edit]).summary;
-  const goalRace = useAffectedRace('run', undefined);
+  const { entryByKind } = useFitnessProfile('run');
+  const effect = useEditEffect('run', [edit]);
 
   function acceptPace(): void {
     const undo = saveNumberEdits([edit]);
     onClose();
-    const message = `Threshold pace set to ${formatPaceWithUnit(suggestion.secPerKm, unitSystem)}`;
-    if (undo) showSuccess(message, { label: 'Undo', onPress: undo });
+    showUndoableSuccess(`Threshold pace set to ${formatPaceWithUnit(suggestion.secPerKm, unitSystem)}`, undo);
   }
 
   return (
@@ -55,15 +51,7 @@ export function PaceOffer({ suggestion, onClose }: PaceOfferProps): ReactElement
         <Icon name="arrow-right" color="text-secondary" />
         <PaceFigure label="Suggested" secPerKm={suggestion.secPerKm} color="accent" />
       </XStack>
-      {goalRace && editedSummary ? (
-        <EffectPreview
-          raceName={goalRace.name}
-          before={summary && predictRace(goalRace, summary, today)}
-          after={predictRace(goalRace, editedSummary, today)}
-        />
-      ) : (
-        <EquivalentTimesCard paceSecPerKm={suggestion.secPerKm} />
-      )}
+      {effect?.after ? <EffectPreview {...effect} /> : <EquivalentTimesCard paceSecPerKm={suggestion.secPerKm} />}
     </SheetContent>
   );
 }
@@ -81,14 +69,11 @@ function PaceFigure({ label, secPerKm, color }: PaceFigureProps): ReactElement {
       <Text variant="label" color="text-secondary">
         {label}
       </Text>
-      <XStack alignItems="baseline" gap="xs">
-        <Text variant="numeral" color={color}>
-          {secPerKm === undefined ? '–' : formatPace(secPerKm, unitSystem)}
-        </Text>
-        <Text variant="caption" color="text-secondary">
-          {getPaceUnit(unitSystem)}
-        </Text>
-      </XStack>
+      <Figure
+        value={secPerKm === undefined ? '–' : formatPace(secPerKm, unitSystem)}
+        unit={getPaceUnit(unitSystem)}
+        color={color}
+      />
     </YStack>
   );
 }
