@@ -1,4 +1,4 @@
-import { type RefObject, useEffect, useRef } from 'react';
+import { useEffect, useRef } from 'react';
 import {
   Keyboard,
   type NativeScrollEvent,
@@ -12,7 +12,7 @@ import {
 const FIELD_MESSAGE_HEIGHT = 44;
 
 interface ScrollViewBinding {
-  ref: RefObject<ScrollView | null>;
+  ref: (scrollView: object | null) => void;
   scrollEventThrottle: number;
   onScroll: (event: NativeSyntheticEvent<NativeScrollEvent>) => void;
 }
@@ -31,19 +31,22 @@ function scrollToFocusedInput(scrollView: ScrollView | null, currentOffset: numb
 
 /** Returns props for a ScrollView that the keyboard shrinks. Android keeps the focused input visible by itself. */
 export function useScrollToFocusedInput(): ScrollViewBinding {
-  const ref = useRef<ScrollView>(null);
+  const scrollViewRef = useRef<ScrollView>(null);
   const offsetRef = useRef(0);
 
   useEffect(() => {
     if (Platform.OS !== 'ios') return;
     const subscription = Keyboard.addListener('keyboardDidShow', () =>
-      scrollToFocusedInput(ref.current, offsetRef.current),
+      scrollToFocusedInput(scrollViewRef.current, offsetRef.current),
     );
     return () => subscription.remove();
   }, []);
 
   return {
-    ref,
+    // Tamagui forwards the ref of React Native's ScrollView, but declares it as a DOM element.
+    ref: (scrollView) => {
+      scrollViewRef.current = scrollView as ScrollView | null;
+    },
     scrollEventThrottle: 16,
     onScroll: (event) => {
       offsetRef.current = event.nativeEvent.contentOffset.y;

@@ -1,9 +1,8 @@
 import { Sheet } from '@tamagui/sheet';
 import { toast } from '@tamagui/toast';
 import { createContext, type ReactElement, type ReactNode, useEffect, useState } from 'react';
-import { Keyboard, useWindowDimensions } from 'react-native';
+import { Keyboard, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { YStack } from 'tamagui';
 
 import { useAndroidBack } from '../../hooks/useAndroidBack';
 import { useHasJustChanged } from '../../hooks/useHasJustChanged';
@@ -48,7 +47,7 @@ export function BottomSheet({ isOpen, children, ...props }: BottomSheetProps): R
     if (isOpen) {
       Keyboard.dismiss();
       toast.dismiss();
-      return;
+      return () => Keyboard.dismiss();
     }
     const timeout = setTimeout(() => setShown(null), ANIMATION_DURATION_MS);
     return () => clearTimeout(timeout);
@@ -106,15 +105,19 @@ function MountedSheet({ isOpen, onClose, label, children }: BottomSheetProps): R
           borderTopWidth={1}
           borderColor="divider"
         />
-        <YStack
-          maxHeight={windowHeight - insets.top - space.lg}
-          paddingBottom={Math.max(keyboardHeight, insets.bottom)}
+        <View
+          collapsable={false}
+          onAccessibilityEscape={requestClose}
+          style={{
+            maxHeight: windowHeight - insets.top - space.lg,
+            paddingBottom: Math.max(keyboardHeight, insets.bottom),
+          }}
         >
           <SheetControlsContext value={{ requestClose, setHasUnsavedChanges, setTitle, discardPrompt }}>
             {children}
           </SheetControlsContext>
           <DoubleTapGuard contentKey={title} />
-        </YStack>
+        </View>
       </Sheet.Container>
     </Sheet>
   );

@@ -2,10 +2,17 @@ import { Sheet } from '@tamagui/sheet';
 import { type ReactElement, type ReactNode, use, useEffect, useLayoutEffect } from 'react';
 import { XStack, YStack } from 'tamagui';
 
+import { useAnnouncement } from '../../hooks/useAnnouncement';
+import { useScrollToFocusedInput } from '../../hooks/useScrollToFocusedInput';
 import { SheetControlsContext } from './BottomSheet';
 import { Button } from './Button';
 import { IconButton } from './IconButton';
 import { Text } from './Text';
+
+const DISCARD_QUESTION = 'Discard your changes?';
+
+/** Sheet.ScrollView's own handlers drag the sheet even under `disableDrag`, which would discard unsaved changes. */
+const DISABLED_DRAG_HANDLERS = { onMoveShouldSetResponder: () => false, onResponderMove: () => undefined };
 
 interface SheetContentProps {
   title: string;
@@ -24,7 +31,9 @@ export function SheetContent(props: SheetContentProps): ReactElement {
   const controls = use(SheetControlsContext);
   if (controls === null) throw new Error('SheetContent must be rendered inside BottomSheet');
   const { requestClose, setHasUnsavedChanges, setTitle, discardPrompt } = controls;
+  const scrollProps = useScrollToFocusedInput();
 
+  useAnnouncement(discardPrompt ? DISCARD_QUESTION : title);
   useEffect(() => setHasUnsavedChanges(hasUnsavedChanges), [hasUnsavedChanges, setHasUnsavedChanges]);
   useLayoutEffect(() => setTitle(title), [title, setTitle]);
 
@@ -37,7 +46,15 @@ export function SheetContent(props: SheetContentProps): ReactElement {
         </Text>
         <IconButton icon="x" label="Close" color="text-secondary" onPress={requestClose} />
       </XStack>
-      <Sheet.ScrollView flexShrink={1} keyboardShouldPersistTaps="handled" tabIndex={0}>
+      {/* Tamagui derives `accessible` from `tabIndex`, and VoiceOver cannot reach the children of an accessible view. */}
+      <Sheet.ScrollView
+        {...scrollProps}
+        {...DISABLED_DRAG_HANDLERS}
+        flexShrink={1}
+        keyboardShouldPersistTaps="handled"
+        tabIndex={0}
+        accessible={false}
+      >
         {description !== undefined && (
           <Text color="text-secondary" paddingHorizontal="gutter" paddingBottom="sm">
             {description}
@@ -52,7 +69,7 @@ export function SheetContent(props: SheetContentProps): ReactElement {
       {discardPrompt ? (
         <YStack paddingHorizontal="gutter" paddingVertical="md" gap="sm" borderTopWidth={1} borderColor="divider">
           <Text variant="bodyStrong" role="alert">
-            Discard your changes?
+            {DISCARD_QUESTION}
           </Text>
           <XStack gap="md">
             <Button label="Keep editing" variant="soft" flex={1} onPress={discardPrompt.onKeepEditing} />
