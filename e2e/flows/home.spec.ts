@@ -6,20 +6,34 @@ import { expect, test } from '../support/test';
 
 const SPRING_HALF_GOAL = { name: 'Spring Half', isGoal: true };
 
-test('acceptance check 4: a longer run raises readiness at once, and the chart has it for today', async ({ page }) => {
+test('acceptance check 4: a longer run raises readiness at once, and a chart point is added for today', async ({
+  page,
+}) => {
+  await page.clock.install();
   await openAppWith(page, {
     numbers: buildRunNumbers({ longestKm: 8 }),
     trackedRaces: [SPRING_HALF_GOAL],
-    records: buildReadinessRecords('r_102', [[-7, 80]]),
+    records: buildReadinessRecords('r_102', [
+      [-14, 70],
+      [-7, 80],
+    ]),
   });
   await expect(page.getByRole('button', { name: /^Goal race: Spring Half,.*readiness 85 of 100$/ })).toBeVisible();
+  await expect(page.getByRole('img', { name: /3 days recorded\. 85 today\. Up 15 since/ })).toBeVisible();
+  await page.clock.fastForward('24:00:00');
 
-  await openSheet(page, /^Longest run, 8 of 16 km, \+15 readiness/);
+  await openSheet(page, /^Longest run, 8 of 15.9 km, \+15 readiness/);
   await page.getByRole('textbox', { name: 'Longest run' }).fill('16');
   await page.getByRole('button', { name: 'Save' }).click();
 
   await expect(page.getByRole('button', { name: /^Goal race: Spring Half,.*readiness 100 of 100$/ })).toBeVisible();
-  await expect(page.getByRole('img', { name: /2 days recorded\. 100 today\. Up 20 since/ })).toBeVisible();
+  await expect(page.getByRole('img', { name: /4 days recorded\. 100 today\. Up 30 since/ })).toBeVisible();
+});
+
+test('a weekly average just short of the target is not called covered', async ({ page }) => {
+  await openAppWith(page, { numbers: buildRunNumbers({ weeklyKm: 31.5 }), trackedRaces: [SPRING_HALF_GOAL] });
+
+  await expect(page.getByRole('button', { name: 'Weekly distance, 31.5 of 31.7 km, Nearly there' })).toBeVisible();
 });
 
 test('a suggested race opens its detail', async ({ page }) => {

@@ -30,6 +30,13 @@ test('edits the mass in pounds and shows it in kilograms', async ({ page }) => {
   await expect(getButton(page, /^Body mass, 70\skg/)).toBeVisible();
 });
 
+test('dates the mass when it is saved', async ({ page }) => {
+  await pressButton(page, /^Body mass/);
+  await pressSheetButton(page, 'Save');
+
+  await expect(getButton(page, /^Body mass, 75\skg, Updated today/)).toBeVisible();
+});
+
 test('lists cities of one name with their region, largest first', async ({ page }) => {
   await typeCity(page, 'portland');
 

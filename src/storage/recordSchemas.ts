@@ -30,6 +30,7 @@ export const athleteSchema: z.ZodType<AthleteData> = z.object({
   sport: sportSchema,
   unitSystem: z.enum(['metric', 'imperial']),
   massKg: z.number().optional(),
+  massUpdatedAt: z.string().optional(),
   homeLat: z.number().optional(),
   homeLon: z.number().optional(),
   homeCity: z.string().optional(),

@@ -18,12 +18,11 @@ export function deleteEntries(entries: FitnessNumber[]): Undo | undefined {
   return combineUndos(storedEntries.map((entry) => () => fitnessNumberCollection.saveRecord(entry.id, entry)));
 }
 
-function saveMass(massKg: number | undefined): Undo | undefined {
-  const previousMassKg = athleteStore.getState().massKg;
-  if (massKg === previousMassKg) return undefined;
-
-  updateAthlete({ massKg });
-  return () => updateAthlete({ massKg: previousMassKg });
+/** Saving an unchanged mass confirms it as of now. */
+function saveMass(massKg: number | undefined): Undo {
+  const previous = athleteStore.getState();
+  updateAthlete({ massKg, massUpdatedAt: massKg === undefined ? undefined : new Date().toISOString() });
+  return () => updateAthlete({ massKg: previous.massKg, massUpdatedAt: previous.massUpdatedAt });
 }
 
 function saveEdit({ kind, sport, weekStart, value }: Omit<NumberEdit, 'isChanged'>): Undo | undefined {

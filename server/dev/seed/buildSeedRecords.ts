@@ -17,7 +17,7 @@ export interface SeedContext {
 function buildAthleteRecord({ profile, training }: SeedAthlete, { accountId, now }: SeedContext): SyncRecord {
   const weekCount = Math.max(...training.map(({ weeklyKm }) => weeklyKm.length));
   const createdAt = getSundayNoon(now, weekCount).toISOString();
-  const data = { ...profile, completedOnboardingStepCount: 3, isOnboarded: true, createdAt };
+  const data = { ...profile, massUpdatedAt: createdAt, completedOnboardingStepCount: 3, isOnboarded: true, createdAt };
   return { type: 'athlete', id: accountId, updatedAt: createdAt, data };
 }
 

@@ -10,6 +10,7 @@ export const athleteDataSchema = z
     sport: sportSchema,
     unitSystem: unitSystemSchema,
     massKg: z.number().positive().optional(),
+    massUpdatedAt: timestampSchema.optional(),
     homeLat: latitudeSchema.optional(),
     homeLon: longitudeSchema.optional(),
     homeCity: z.string().max(200).optional(),

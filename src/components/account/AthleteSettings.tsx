@@ -3,8 +3,8 @@ import { YStack } from 'tamagui';
 
 import { showUndoableSuccess } from '../../hooks/feedback';
 import { useAthlete } from '../../hooks/useAthlete';
-import { formatMass } from '../../lib/units/quantity';
 import { updateAthlete } from '../../store/athleteStore';
+import { MassRow } from '../fitness/MassRow';
 import { NumberSheet } from '../fitness/NumberSheet';
 import { SportControl } from '../fitness/SportControl';
 import { UnitControl } from '../fitness/UnitControl';
@@ -20,7 +20,7 @@ const UNIT_HINTS = {
 
 export function AthleteSettings(): ReactElement {
   const athlete = useAthlete();
-  const { sport, unitSystem, massKg, homeLat, homeLon, homeCity } = athlete;
+  const { sport, unitSystem, homeLat, homeLon, homeCity } = athlete;
   const [openSheet, setOpenSheet] = useState<'mass' | 'home'>();
   const closeSheet = (): void => setOpenSheet(undefined);
 
@@ -40,17 +40,11 @@ export function AthleteSettings(): ReactElement {
           <UnitControl value={unitSystem} onChange={(value) => updateAthlete({ unitSystem: value })} />
         </Setting>
       </YStack>
-      <ListRow
-        title="Body mass"
-        caption="Ride predictions need it"
-        value={massKg === undefined ? undefined : formatMass(massKg, unitSystem)}
-        actionIcon={massKg === undefined ? 'plus' : 'edit-2'}
-        onPress={() => setOpenSheet('mass')}
-      />
+      <MassRow onEdit={() => setOpenSheet('mass')} />
       <ListRow
         title="Home"
         caption={homeCity ?? 'Add it to see how far away races are'}
-        actionIcon={homeCity === undefined ? 'plus' : 'edit-2'}
+        actionIcon={homeCity === undefined ? 'plus-circle' : 'edit-2'}
         onPress={() => setOpenSheet('home')}
       />
       <NumberSheet target={openSheet === 'mass' ? { kind: 'mass', sport } : undefined} onClose={closeSheet} />

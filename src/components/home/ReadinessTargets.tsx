@@ -5,10 +5,11 @@ import type { FitnessSummary, Race } from '../../api/schema.generated';
 import { useUnitSystem } from '../../hooks/useAthlete';
 import { useFitnessProfile } from '../../hooks/useFitness';
 import { useToday } from '../../hooks/useToday';
+import { formatDaysAgo } from '../../lib/dates/formatDate';
 import { getNumberLabel } from '../../lib/fitness/numberLabels';
-import { getReadinessTargets, listReadinessGains, type ReadinessGain } from '../../lib/fitness/readinessGains';
+import { calculateReadinessGains, getReadinessTargets } from '../../lib/fitness/readinessGains';
 import { shouldOfferStillCorrect } from '../../lib/fitness/trainingPrompts';
-import { formatQuantityParts, formatWholeDistance } from '../../lib/units/quantity';
+import { formatQuantityParts, formatTargetDistance } from '../../lib/units/quantity';
 import { NumberSheet } from '../fitness/NumberSheet';
 import { Figure } from '../ui/Figure';
 import { Icon } from '../ui/Icon';
@@ -26,10 +27,9 @@ export function ReadinessTargets({ race, fitness }: { race: Race; fitness: Fitne
   const { sport } = race;
   const [editedKind, setEditedKind] = useState<'weeklyKm' | 'longestKm'>();
   const targets = getReadinessTargets(race.distanceKm);
-  const gains = listReadinessGains(race, fitness, useToday(), useUnitSystem());
+  const gains = calculateReadinessGains(race, fitness, useToday());
   // Once FreshnessPrompt asks about old numbers, a row here would repeat it.
   const isPromptShown = shouldOfferStillCorrect(useFitnessProfile(sport));
-  const freshnessGain = gains.find(({ factor, points }) => factor === 'freshness' && points >= MIN_FRESHNESS_POINTS);
   return (
     <YStack borderTopWidth={2} borderBottomWidth={2} borderColor="divider">
       <XStack>
@@ -37,7 +37,7 @@ export function ReadinessTargets({ race, fitness }: { race: Race; fitness: Fitne
           label={getNumberLabel('weeklyKm', sport)}
           currentKm={fitness.avgWeeklyKm}
           targetKm={targets.avgWeeklyKm}
-          gain={gains.find(({ factor }) => factor === 'weekly')}
+          gainPoints={gains.weekly}
           onPress={() => setEditedKind('weeklyKm')}
         />
         <YStack width={1} backgroundColor="divider" />
@@ -45,14 +45,14 @@ export function ReadinessTargets({ race, fitness }: { race: Race; fitness: Fitne
           label={getNumberLabel('longestKm', sport)}
           currentKm={fitness.longestKm}
           targetKm={targets.longestKm}
-          gain={gains.find(({ factor }) => factor === 'longest')}
+          gainPoints={gains.longest}
           onPress={() => setEditedKind('longestKm')}
         />
       </XStack>
-      {freshnessGain && !isPromptShown && (
+      {gains.freshness >= MIN_FRESHNESS_POINTS && !isPromptShown && (
         <ListRow
-          title={freshnessGain.title}
-          caption={`${freshnessGain.detail} · +${freshnessGain.points} readiness`}
+          title="Update or confirm your numbers"
+          caption={`Last updated ${formatDaysAgo(fitness.daysSinceLastUpdate)} · +${gains.freshness} readiness`}
           actionIcon="edit-2"
           onPress={() => setEditedKind('longestKm')}
         />
@@ -70,17 +70,19 @@ interface TargetCellProps {
   label: string;
   currentKm: number;
   targetKm: number;
-  /** Undefined when more training would not raise readiness. */
-  gain: ReadinessGain | undefined;
+  /** The rise in readiness from reaching `targetKm`. */
+  gainPoints: number;
   onPress: () => void;
 }
 
-function TargetCell({ label, currentKm, targetKm, gain, onPress }: TargetCellProps): ReactElement {
+function TargetCell({ label, currentKm, targetKm, gainPoints, onPress }: TargetCellProps): ReactElement {
   const unitSystem = useUnitSystem();
-  const { value, unit } = formatQuantityParts(currentKm, 'distance', unitSystem, 0);
-  const target = formatWholeDistance(targetKm, unitSystem);
-  const suffix = gain ? `of ${target}` : unit;
-  const outlook = gain ? [`+${gain.points} readiness`, `at ${target}`] : ['Covers the', `${target} needed`];
+  const { value, unit } = formatQuantityParts(currentKm, 'distance', unitSystem);
+  const target = formatTargetDistance(targetKm, unitSystem);
+  const isShort = currentKm < targetKm;
+  const suffix = isShort ? `of ${target}` : unit;
+  const shortOutlook = gainPoints > 0 ? [`+${gainPoints} readiness`, `at ${target}`] : ['Nearly there'];
+  const outlook = isShort ? shortOutlook : ['Covers the', `${target} needed`];
   return (
     <Touchable
       aria-label={`${label}, ${value} ${suffix}, ${outlook.join(' ')}`}

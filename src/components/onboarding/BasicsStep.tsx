@@ -8,6 +8,7 @@ import { useNumberForm } from '../../hooks/useNumberForm';
 import { buildNumberInput } from '../../lib/forms/numberForm';
 import { getQuantityField } from '../../lib/forms/quantityFields';
 import { updateAthlete } from '../../store/athleteStore';
+import { replaceNumbers } from '../../store/numberEdits';
 import { HomePicker } from '../account/HomePicker';
 import { NumberField } from '../fitness/NumberField';
 import { UnitControl } from '../fitness/UnitControl';
@@ -25,7 +26,8 @@ export function BasicsStep({ navigation }: { navigation: StepNavigation }): Reac
   /** Stores a valid mass with the units, so that switching back shows it as it was typed. */
   function changeUnits(nextUnitSystem: UnitSystem): void {
     const massKg = form.edits[0]?.value;
-    updateAthlete({ unitSystem: nextUnitSystem, massKg });
+    replaceNumbers(form.edits);
+    updateAthlete({ unitSystem: nextUnitSystem });
     const text = massKg === undefined ? form.texts.mass : getQuantityField('mass', nextUnitSystem).format(massKg);
     form.setText(massInput.name, text ?? '');
   }

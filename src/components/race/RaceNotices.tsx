@@ -5,6 +5,7 @@ import type { RaceDetail } from '../../api/schema.generated';
 import { useToday } from '../../hooks/useToday';
 import { formatCountdown } from '../../lib/dates/formatDate';
 import type { TrackedRaceView } from '../../lib/tracking/trackedRaceView';
+import { ReadOnlyBanner } from '../billing/ReadOnlyBanner';
 import { ResultCard } from '../results/ResultCard';
 import { listTrackedRaceBadges } from '../tracking/listTrackedRaceBadges';
 import { Badge } from '../ui/Badge';
@@ -27,13 +28,7 @@ export function RaceNotices({ race, view }: { race: RaceDetail; view: TrackedRac
           ))}
         </XStack>
       )}
-      {view?.isReadOnly && (
-        <Banner
-          icon="lock"
-          tone="neutral"
-          message="This race is read-only on the free plan. You can still drop it, log its result and export it."
-        />
-      )}
+      {view && <ReadOnlyBanner isReadOnly={view.isReadOnly} />}
       {race.isCancelled && !view?.isActive && (
         <Banner icon="x-octagon" tone="danger" title="Race cancelled" message="This race is no longer going ahead." />
       )}

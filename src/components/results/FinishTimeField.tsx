@@ -31,11 +31,16 @@ export function FinishTimeField({ control, view }: FinishTimeFieldProps): ReactE
     );
   }
 
+  function validateTime(value: string): string | undefined {
+    const parsed = FINISH_TIME_FIELD.parse(value);
+    return parsed.error === undefined ? suggestHours(view.race, parsed.value) : parsed.error;
+  }
+
   return (
     <FormTextField
       control={control}
       name="finishTime"
-      rules={{ validate: (value, { outcome }) => outcome !== 'finished' || FINISH_TIME_FIELD.parse(value).error }}
+      rules={{ validate: (value, { outcome }) => outcome !== 'finished' || validateTime(value) }}
       label="Finish time"
       placeholder="h:mm:ss"
       hint={getHint()}

@@ -10,9 +10,11 @@ interface HitRateCardProps {
   caption: string | undefined;
   /** Oldest first. */
   entries: FinishChartEntry[];
+  /** Whether the hit rate counts earlier finishes than `entries`. */
+  isTruncated?: boolean;
 }
 
-export function HitRateCard({ hitRate, caption, entries }: HitRateCardProps): ReactElement {
+export function HitRateCard({ hitRate, caption, entries, isTruncated }: HitRateCardProps): ReactElement {
   return (
     <SummaryCard marginHorizontal="gutter" marginVertical="lg">
       <YStack gap="xxs">
@@ -25,6 +27,7 @@ export function HitRateCard({ hitRate, caption, entries }: HitRateCardProps): Re
       <FinishChart entries={entries} />
       <Text variant="small" color="text-secondary">
         Each bar is a predicted range, and its dot is your finish.
+        {isTruncated && ` The chart shows your last ${entries.length} finishes, and the hit rate counts them all.`}
       </Text>
     </SummaryCard>
   );

@@ -21,6 +21,7 @@ export function TrackRecordReport(): ReactElement {
   const trackRecord = useTrackRecord();
   const { insideCount, scoredCount, didNotFinishCount, unscoredCount } = trackRecord;
   const finishes = listRecentFinishes(useCompletedRaces());
+  const isTruncated = scoredCount > finishes.length;
   const openRace = useOpenRace();
   return (
     <>
@@ -28,6 +29,7 @@ export function TrackRecordReport(): ReactElement {
         hitRate={formatHitRate(trackRecord)}
         caption={describeTendency(trackRecord)}
         entries={[...finishes].reverse()}
+        isTruncated={isTruncated}
       />
       <Divider between="sections" />
       <StatStrip
@@ -37,9 +39,7 @@ export function TrackRecordReport(): ReactElement {
           { label: 'Not finished', value: String(didNotFinishCount) },
         ]}
       />
-      <SectionHeader
-        title={scoredCount > finishes.length ? `Your last ${finishes.length} finishes` : 'Your finishes'}
-      />
+      <SectionHeader title={isTruncated ? `Your last ${finishes.length} finishes` : 'Your finishes'} />
       {finishes.map(({ race, finishSec, range }) => (
         <ListRow
           key={race.id}

@@ -6,7 +6,7 @@ import {
   TODAY,
 } from '../../../test/support/builders';
 import { listNumberHistory } from './currentNumbers';
-import { summarizeFitness, summarizeRaceDayFitness } from './summarizeFitness';
+import { calculatePreviousAverageKm, summarizeFitness, summarizeRaceDayFitness } from './summarizeFitness';
 
 const EARLIER = buildTimestamp('2027-01-04', '23:30');
 
@@ -105,5 +105,17 @@ describe('listNumberHistory', () => {
     const history = listNumberHistory(entries, { kind: 'weeklyKm', sport: 'run', weekStart: '2027-01-04' });
 
     expect(history.map((entry) => entry.value)).toEqual([55, 40]);
+  });
+});
+
+describe('calculatePreviousAverageKm', () => {
+  const weeks = ['2026-12-07', '2026-12-14', '2026-12-21', '2026-12-28'].map((weekStart) => buildWeek(weekStart, 30));
+
+  it('averages the four weeks before the newest', () => {
+    expect(calculatePreviousAverageKm(summarizeRuns([...weeks, buildWeek('2027-01-04', 70)]))).toBe(30);
+  });
+
+  it('is undefined for the first four weeks', () => {
+    expect(calculatePreviousAverageKm(summarizeRuns(weeks))).toBeUndefined();
   });
 });

@@ -35,16 +35,22 @@ export interface FitnessProfile extends CurrentNumbers {
 
 type ProfileValues = Omit<FitnessProfile, 'missingFields' | 'summary'>;
 
-function listAveragedWeeks({ entryByWeekStart }: CurrentNumbers): TrainingWeek[] {
+/** The weeks that have a value, oldest first. */
+function listWeeks({ entryByWeekStart }: CurrentNumbers): TrainingWeek[] {
   return Array.from(entryByWeekStart.keys())
     .sort()
-    .slice(-AVERAGED_WEEK_COUNT)
     .map((weekStart) => ({ weekStart, distanceKm: entryByWeekStart.get(weekStart)?.value ?? 0 }));
 }
 
 function calculateAverageKm(weeks: TrainingWeek[]): number | undefined {
   if (weeks.length === 0) return undefined;
   return weeks.reduce((totalKm, week) => totalKm + week.distanceKm, 0) / weeks.length;
+}
+
+/** The average before the newest week. Undefined until a week has left the average. */
+export function calculatePreviousAverageKm(currentNumbers: CurrentNumbers): number | undefined {
+  const earlierWeeks = listWeeks(currentNumbers).slice(-AVERAGED_WEEK_COUNT - 1, -1);
+  return earlierWeeks.length === AVERAGED_WEEK_COUNT ? calculateAverageKm(earlierWeeks) : undefined;
 }
 
 function listMissingFields({ sport, massKg, entryByKind, avgWeeklyKm }: ProfileValues): MissingField[] {
@@ -72,7 +78,7 @@ function buildSummary(values: ProfileValues): FitnessSummary | undefined {
 export function summarizeFitness({ entries, sport, massKg }: FitnessInputs, today: string): FitnessProfile {
   const currentNumbers = getCurrentNumbers(entries, sport);
   const { lastEnteredAt } = currentNumbers;
-  const averagedWeeks = listAveragedWeeks(currentNumbers);
+  const averagedWeeks = listWeeks(currentNumbers).slice(-AVERAGED_WEEK_COUNT);
   const values: ProfileValues = {
     ...currentNumbers,
     sport,

@@ -47,6 +47,14 @@ describe('readNumberForm', () => {
     expect(errorByName).toEqual({ raceTime: 'That works out at 0:35 /km. Check the distance and the time' });
   });
 
+  it('asks for the seconds of a race time typed as hours and minutes', () => {
+    const texts = { paceSource: 'race', raceChoice: 'Half', raceTime: '1:52' };
+
+    expect(readForm(buildForm('thresholdPace'), texts).errorByName).toEqual({
+      raceTime: 'That reads as minutes and seconds. For hours, type 1:52:00',
+    });
+  });
+
   it('reports an invalid week at that week', () => {
     expect(readForm(buildForm('weeklyKm'), { 'week-2026-12-21': '2001' }).errorByName).toEqual({
       'week-2026-12-21': 'Weekly distance must be between 0 and 2,000 km',

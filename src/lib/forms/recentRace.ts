@@ -1,5 +1,7 @@
 import type { UnitSystem } from '../../api/schema.generated';
 import { STANDARD_RUN_DISTANCES } from '../fitness/equivalentTimes';
+import { suggestHours } from '../results/describeResult';
+import { SECONDS_PER_MINUTE } from '../units/duration';
 import type { ParsedInput } from './InputField';
 import { getQuantityField } from './quantityFields';
 import { derivePaceFromRace, FINISH_TIME_FIELD } from './timeFields';
@@ -17,6 +19,12 @@ function readDistance({ raceChoice, raceDistance = '' }: RecentRaceTexts, unitSy
   return getQuantityField('recentRaceKm', unitSystem).parse(raceDistance);
 }
 
+function readPace(distanceKm: number, finishSec: number, unitSystem: UnitSystem): ParsedInput {
+  const isValidAsHours = derivePaceFromRace(distanceKm, finishSec * SECONDS_PER_MINUTE, unitSystem).error === undefined;
+  const error = isValidAsHours ? suggestHours({ sport: 'run', distanceKm }, finishSec) : undefined;
+  return error === undefined ? derivePaceFromRace(distanceKm, finishSec, unitSystem) : { error };
+}
+
 /** The unrounded threshold pace in s/km that the race implies, or the errors by field name. */
 export function readRecentRace(
   texts: RecentRaceTexts,
@@ -26,6 +34,6 @@ export function readRecentRace(
   if (distance.error !== undefined) return { errorByName: { raceDistance: distance.error } };
 
   const time = FINISH_TIME_FIELD.parse(texts.raceTime ?? '');
-  const pace = time.error === undefined ? derivePaceFromRace(distance.value, time.value, unitSystem) : time;
+  const pace = time.error === undefined ? readPace(distance.value, time.value, unitSystem) : time;
   return pace.error === undefined ? { value: pace.value } : { errorByName: { raceTime: pace.error } };
 }

@@ -2,7 +2,7 @@ import { formatDaysAgo } from '../dates/formatDate';
 import { getNumberLabel } from '../fitness/numberLabels';
 import { getReadinessTargets, type ReadinessFactor } from '../fitness/readinessGains';
 import { roundToTotal } from '../units/decimal';
-import { formatDistance } from '../units/quantity';
+import { formatDistance, formatTargetDistance } from '../units/quantity';
 import type { ExplanationInputs } from './explainTime';
 import { MAX_READINESS_POINTS, SHORT_NOTICE } from './modelParameters';
 import type { Prediction } from './predictRace';
@@ -29,7 +29,7 @@ export function listReadinessTerms({ race, fitness, prediction, unitSystem }: Ex
   const points = roundToTotal([weeklyPoints, longestPoints, freshnessPoints], prediction.readiness);
   const targets = getReadinessTargets(race.distanceKm);
   const describeProgress = (actualKm: number, targetKm: number): string =>
-    `${formatDistance(actualKm, unitSystem)}, full marks at ${formatDistance(targetKm, unitSystem)}`;
+    `${formatDistance(actualKm, unitSystem)}, full marks at ${formatTargetDistance(targetKm, unitSystem)}`;
 
   const terms: Pick<ReadinessTerm, 'factor' | 'label' | 'detail'>[] = [
     {

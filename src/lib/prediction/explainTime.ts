@@ -3,7 +3,14 @@ import { formatSurfaceMix } from '../search/surface';
 import { formatDecimal, formatPercent, roundToTotal } from '../units/decimal';
 import { formatDuration, formatSignedDuration } from '../units/duration';
 import { formatPaceOrSpeed, formatPaceWithUnit } from '../units/pace';
-import { convertToMetric, formatDistance, formatElevation, formatMass, formatPower } from '../units/quantity';
+import {
+  convertToMetric,
+  formatDistance,
+  formatElevation,
+  formatMass,
+  formatPower,
+  formatTargetDistance,
+} from '../units/quantity';
 import { getHourPowerW } from './flatTime';
 import { CLIMB_SEC_PER_M, MAX_FRESH_AGE_DAYS, RANGE_MARGIN, TRAINING_RATIO } from './modelParameters';
 import { LIMITER_LABELS } from './predictionLabels';
@@ -57,7 +64,7 @@ function describeClimbing({ race, unitSystem }: ExplanationInputs): string {
 
 function describeEndurance({ race, fitness, prediction, unitSystem }: ExplanationInputs): string {
   const describeShortfall = (subject: string, actualKm: number, ratio: number): string =>
-    `${subject} is ${formatDistance(actualKm, unitSystem)} and this race calls for ${formatDistance(ratio * race.distanceKm, unitSystem)}`;
+    `${subject} is ${formatDistance(actualKm, unitSystem)} and this race calls for at least ${formatTargetDistance(ratio * race.distanceKm, unitSystem)}`;
 
   const { isWeeklyShort, isLongestShort } = prediction.breakdown;
   const shortfalls = [

@@ -26,7 +26,7 @@ describe('explainLimiter', () => {
     ],
     [
       { distanceKm: 42.195 },
-      'Your weekly average is 40 km and this race calls for 63.3 km. Your longest run is 16 km and this race calls for 25.3 km. That adds 13:39, more than anything else on this course.',
+      'Your weekly average is 40 km and this race calls for at least 63.3 km. Your longest run is 16 km and this race calls for at least 25.4 km. That adds 13:39, more than anything else on this course.',
     ],
   ])('explains the limiter of %j', (race, expected) => {
     expect(explainLimiter(buildInputs(race))).toBe(expected);

@@ -1,5 +1,5 @@
 import type { UnitSystem } from '../../api/schema.generated';
-import { formatDecimal } from './decimal';
+import { formatDecimal, roundToDecimals } from './decimal';
 
 export type Quantity = 'distance' | 'elevation' | 'mass' | 'speed' | 'power';
 
@@ -66,7 +66,14 @@ export function formatDistance(distanceKm: number, unitSystem: UnitSystem): stri
   return formatQuantity(distanceKm, 'distance', unitSystem);
 }
 
-/** "53 km" or "33 mi", for travel distances and training targets. */
+/** Rounded up, so that an athlete who trains the distance shown has reached `targetKm`. */
+export function formatTargetDistance(targetKm: number, unitSystem: UnitSystem): string {
+  // Without the inner rounding, floating-point error would raise an exact 6.3 to 6.4.
+  const tenthCount = Math.ceil(roundToDecimals(10 * convertFromMetric(targetKm, 'distance', unitSystem), 6));
+  return formatDistance(convertToMetric(tenthCount / 10, 'distance', unitSystem), unitSystem);
+}
+
+/** "53 km" or "33 mi", for travel distances and totals. */
 export function formatWholeDistance(distanceKm: number, unitSystem: UnitSystem): string {
   return formatQuantity(distanceKm, 'distance', unitSystem, 0);
 }

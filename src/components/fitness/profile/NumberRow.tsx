@@ -10,7 +10,7 @@ import { formatLastUpdated } from '../../../lib/dates/formatDate';
 import { listNumberHistory } from '../../../lib/fitness/currentNumbers';
 import { findPreviousValue } from '../../../lib/fitness/numberHistory';
 import { formatNumberValue, getNumberLabel } from '../../../lib/fitness/numberLabels';
-import type { FitnessProfile } from '../../../lib/fitness/summarizeFitness';
+import { calculatePreviousAverageKm, type FitnessProfile } from '../../../lib/fitness/summarizeFitness';
 import type { NumberTarget } from '../../../lib/forms/numberForm';
 import { space } from '../../../theme/tokens';
 import { Icon } from '../../ui/Icon';
@@ -55,9 +55,9 @@ export function NumberRow({ profile, kind, note, valueNote, onEdit }: NumberRowP
   }
 
   const valueText = formatNumberValue(kind, value, unitSystem);
-  const previousValue = kind === 'weeklyKm' ? undefined : findPreviousValue(history);
-  const previousText =
-    previousValue === undefined ? '' : ` · was\u00a0${formatNumberValue(kind, previousValue, unitSystem)}`;
+  const previousValue = kind === 'weeklyKm' ? calculatePreviousAverageKm(profile) : findPreviousValue(history);
+  const previousValueText = formatNumberValue(kind, previousValue ?? value, unitSystem);
+  const previousText = previousValueText === valueText ? '' : ` · was\u00a0${previousValueText}`;
   const captions = [note, `${formatLastUpdated(newestEntry.enteredAt, today)}${previousText}`].filter(Boolean);
   return (
     <XStack borderTopWidth={1} borderColor="divider">

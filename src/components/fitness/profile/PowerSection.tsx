@@ -1,8 +1,6 @@
 import type { ReactElement } from 'react';
 import { YStack } from 'tamagui';
 
-import { useUnitSystem } from '../../../hooks/useAthlete';
-import { getNumberLabel } from '../../../lib/fitness/numberLabels';
 import {
   formatWattsPerKg,
   getPowerByKind,
@@ -11,9 +9,8 @@ import {
   POWER_DURATIONS,
   type PowerKind,
 } from '../../../lib/fitness/powerCurve';
-import { formatMass } from '../../../lib/units/quantity';
-import { ListRow } from '../../ui/ListRow';
 import { SectionHeader } from '../../ui/SectionHeader';
+import { MassRow } from '../MassRow';
 import { PowerCurveChart } from '../PowerCurveChart';
 import { PowerCurveWarning } from '../PowerCurveWarning';
 import { NumberRow, type SectionProps } from './NumberRow';
@@ -22,7 +19,6 @@ import { UpdatedBadge } from './UpdatedBadge';
 export function PowerSection(props: SectionProps): ReactElement {
   const { profile, onEdit } = props;
   const { massKg } = profile;
-  const unitSystem = useUnitSystem();
   const powerByKind = getPowerByKind(profile);
   const predictingKind = getPredictingPowerKind(powerByKind);
 
@@ -45,13 +41,7 @@ export function PowerSection(props: SectionProps): ReactElement {
         </YStack>
       )}
       {POWER_DURATIONS.map(({ kind }) => renderRow(kind)).reverse()}
-      <ListRow
-        title={getNumberLabel('mass', 'ride')}
-        caption={massKg === undefined ? 'Not added yet' : 'For your power to weight'}
-        value={massKg === undefined ? undefined : formatMass(massKg, unitSystem)}
-        actionIcon={massKg === undefined ? 'plus-circle' : 'edit-2'}
-        onPress={() => onEdit({ kind: 'mass', sport: 'ride' })}
-      />
+      <MassRow onEdit={() => onEdit({ kind: 'mass', sport: 'ride' })} />
     </>
   );
 }
