@@ -106,7 +106,7 @@ async function loadStoredSession(): Promise<void> {
 }
 
 /** Opens the stored session without using the network. Also the Retry action after a storage error. */
-export function retryLoad(): Promise<void> {
+export function loadSession(): Promise<void> {
   return queueTransition(async () => {
     if (sessionStore.getState().phase === 'open') return;
     sessionStore.setState({ phase: 'loading' });
@@ -151,19 +151,18 @@ export async function signIn(email: string, code: string): Promise<void> {
   });
 }
 
-/** Works offline too. `hasUnsentChanges`: the data stays on the phone for the account's next sign-in. */
-export async function signOut(): Promise<{ hasUnsentChanges: boolean }> {
+/** Works offline too. If changes could not be sent, the data stays on the phone for the account's next sign-in. */
+export async function signOut(): Promise<void> {
   const credentialsAtStart = credentials;
   if (unsentChangeStore.getState().count > 0) await syncNow('changes');
-  const hadUnsentChanges = unsentChangeStore.getState().count > 0;
+  // A 401 during either request has already ended the session.
   if (credentials === credentialsAtStart) await attemptStep(revokeSession());
-  if (credentials !== credentialsAtStart) return { hasUnsentChanges: hadUnsentChanges };
+  if (credentials !== credentialsAtStart) return;
 
   const hasUnsentChanges = unsentChangeStore.getState().count > 0;
   // Data that failed to load may contain unsent changes too.
   const shouldRemoveData = sessionStore.getState().phase === 'open' && !hasUnsentChanges;
   await endSession({ shouldRemoveData, signOutReason: hasUnsentChanges ? 'unsentChanges' : undefined });
-  return { hasUnsentChanges };
 }
 
 /** Rejects with an `ApiRequestError`, and removes nothing, unless the server confirms the deletion. */

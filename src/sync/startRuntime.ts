@@ -10,7 +10,7 @@ import { sessionStore } from '../store/sessionStore';
 import { onlineStore } from '../store/syncStateStore';
 import { reportUnexpectedError, setRuntimeServices, type RuntimeServices } from './runtimeServices';
 import { syncNow } from './scheduler';
-import { closeSession, retryLoad } from './session';
+import { closeSession, loadSession } from './session';
 
 const CLOCK_INTERVAL_MS = 60_000;
 
@@ -66,7 +66,7 @@ export function startRuntime(services: RuntimeServices): () => void {
     reportWriteFailures(),
     startRecordingPredictions(),
   ];
-  void retryLoad();
+  void loadSession();
 
   return () => {
     stoppers.forEach((stop) => stop());

@@ -24,7 +24,7 @@ describe.each([
     const { phone } = await createSeededPhone();
     const { key, text } = await restartWithValue(phone, 'thresholdPace', transform);
 
-    await phone.app.retryLoad();
+    await phone.app.loadSession();
     expect(phone.getStatus()).toBe('storageError');
     addPace(phone, 280);
     await phone.app.signOut();
@@ -73,7 +73,7 @@ it('opens on Retry after storage failed to answer once', async () => {
   await phone.restart(() => phone.asyncStorage.getAllKeys.mockRejectedValueOnce(new Error('Database locked')));
   expect(phone.getStatus()).toBe('storageError');
 
-  await phone.app.retryLoad();
+  await phone.app.loadSession();
 
   expect(getPace(phone)).toBe(300);
 });

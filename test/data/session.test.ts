@@ -104,7 +104,7 @@ describe('cold start', () => {
     await phone.restart();
     expect(phone.getStatus()).toBe('storageError');
 
-    await phone.app.retryLoad();
+    await phone.app.loadSession();
 
     expect(phone.getStatus()).toBe('ready');
   });
@@ -162,8 +162,9 @@ describe('sign-out', () => {
     const { phone, email } = await createSeededPhone();
     phone.app.addFitnessNumbers([PACE]);
 
-    expect(await phone.app.signOut()).toEqual({ hasUnsentChanges: false });
+    await phone.app.signOut();
 
+    expect(phone.app.sessionStore.getState()).toEqual({ phase: 'signedOut' });
     expect([...phone.storage.keys()]).toEqual([]);
     expect(getPace(await createSignedInPhone(email))).toBe(280);
   });
@@ -181,7 +182,8 @@ describe('sign-out', () => {
     const { phone, email } = await createSeededPhone();
     phone.setOnline(false);
     phone.app.addFitnessNumbers([PACE]);
-    expect(await phone.app.signOut()).toEqual({ hasUnsentChanges: true });
+    await phone.app.signOut();
+    expect(phone.app.sessionStore.getState()).toEqual({ phase: 'signedOut', signOutReason: 'unsentChanges' });
 
     phone.setOnline(true);
     await phone.signIn(email);

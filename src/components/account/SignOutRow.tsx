@@ -12,9 +12,7 @@ import { ListRow } from '../ui/ListRow';
 export function SignOutRow(): ReactElement {
   const [isConfirming, setIsConfirming] = useState(false);
   const { pendingCount } = useBackupStatus();
-  const { run, isPending } = useAsyncAction('signOut', async () => {
-    await signOut();
-  });
+  const { run, isPending } = useAsyncAction('signOut', signOut);
   return (
     <>
       <ListRow

@@ -1,6 +1,6 @@
 import { type ReactElement, useState } from 'react';
 
-import { restoreFromAccount, retryLoad } from '../../sync/session';
+import { restoreFromAccount, loadSession } from '../../sync/session';
 import { ConfirmSheet } from '../ui/ConfirmSheet';
 import { EmptyState } from '../ui/EmptyState';
 import { Screen } from '../ui/Screen';
@@ -14,7 +14,7 @@ export function StorageErrorScreen(): ReactElement {
         tone="warning"
         title="We couldn’t open your data"
         message="Part of what is saved on this phone can’t be read. Nothing has been deleted."
-        action={{ label: 'Retry', onPress: retryLoad }}
+        action={{ label: 'Retry', onPress: loadSession }}
         secondaryAction={{ label: 'Restore from account', onPress: () => setIsConfirming(true) }}
       />
       <ConfirmSheet
