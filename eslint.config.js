@@ -6,7 +6,16 @@ const TEST_FILES = ['**/*.test.{ts,tsx}', 'test/**', 'e2e/**', 'server/test/**']
 const TEST_GLOBALS = 'jest describe it expect beforeAll afterAll beforeEach afterEach Buffer __dirname'.split(' ');
 
 /** The layers of `src/`, highest first. A layer imports only from the layers after it. */
-const LAYERS = [['app'], ['components'], ['hooks'], ['sync'], ['store'], ['storage', 'api', 'services'], ['lib']];
+const LAYERS = [
+  ['app'],
+  ['components'],
+  ['hooks'],
+  ['actions'],
+  ['sync'],
+  ['store'],
+  ['storage', 'api', 'services'],
+  ['lib'],
+];
 
 const layerZones = LAYERS.slice(1).map((directories, index) => ({
   target: directories.map((directory) => `./src/${directory}`),
@@ -14,7 +23,8 @@ const layerZones = LAYERS.slice(1).map((directories, index) => ({
     .flat()
     .map((directory) => `./src/${directory}`),
   except: ['./schema.generated.ts'],
-  message: 'Imports run one way: app, components, hooks, sync, store, then storage, api and services, then lib.',
+  message:
+    'Imports run one way: app, components, hooks, actions, sync, store, then storage, api and services, then lib.',
 }));
 
 const previewBranchSelectors = [

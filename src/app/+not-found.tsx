@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 
 import { EmptyState } from '../components/ui/EmptyState';
 import { Screen } from '../components/ui/Screen';
-import { useSessionStatus } from '../hooks/useSession';
+import { useSessionStatus } from '../hooks/account/useSession';
 import type { SessionStatus } from '../store/sessionStatus';
 
 const START_ROUTES: Partial<Record<SessionStatus, Href>> = { signedOut: '/welcome', onboarding: '/onboarding' };

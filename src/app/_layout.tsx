@@ -6,7 +6,7 @@ import { ThemedRoot } from '../components/shell/ThemedRoot';
 import { WriteFailureNotice } from '../components/shell/WriteFailureNotice';
 import { SheetBackdrop } from '../components/ui/SheetBackdrop';
 import { ToastHost } from '../components/ui/ToastHost';
-import { useAppRuntime } from '../hooks/useAppRuntime';
+import { useAppRuntime } from '../hooks/core/useAppRuntime';
 import { useServices } from '../services/ServicesContext';
 
 export { CrashScreen as ErrorBoundary } from '../components/shell/CrashScreen';

@@ -8,8 +8,8 @@ import { BackBar } from '../components/ui/BackBar';
 import { RefreshNotice } from '../components/ui/RefreshNotice';
 import { Screen } from '../components/ui/Screen';
 import { ScreenHeader } from '../components/ui/ScreenHeader';
-import { useDisputeRefresh, useDisputes } from '../hooks/useDisputes';
-import { useIsOnline } from '../hooks/useIsOnline';
+import { useIsOnline } from '../hooks/core/useIsOnline';
+import { useDisputeRefresh, useDisputes } from '../hooks/disputes/useDisputes';
 
 export default function DisputesRoute(): ReactElement {
   const disputes = useDisputes();

@@ -1,12 +1,12 @@
 import { useLocalSearchParams } from 'expo-router';
 import type { ReactElement } from 'react';
 
+import { goBack } from '../actions/navigation';
 import { OfferScreen } from '../components/billing/OfferScreen';
 import { SubscribedScreen } from '../components/billing/SubscribedScreen';
 import { getPaywallText } from '../components/billing/paywallText';
-import { goBack } from '../hooks/navigation';
-import { usePaywallCompletion } from '../hooks/usePaywallCompletion';
-import { useTier } from '../hooks/useTier';
+import { usePaywallCompletion } from '../hooks/billing/usePaywallCompletion';
+import { useTier } from '../hooks/billing/useTier';
 
 export default function PaywallRoute(): ReactElement {
   const { reason } = useLocalSearchParams<{ reason?: string }>();

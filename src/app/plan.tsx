@@ -9,9 +9,9 @@ import { RoleSheet } from '../components/plan/RoleSheet';
 import { BackBar } from '../components/ui/BackBar';
 import { Screen } from '../components/ui/Screen';
 import { ScreenHeader } from '../components/ui/ScreenHeader';
-import { useTier } from '../hooks/useTier';
-import { useToday } from '../hooks/useToday';
-import { useTrackedRaces } from '../hooks/useTrackedRaces';
+import { useTier } from '../hooks/billing/useTier';
+import { useToday } from '../hooks/core/useToday';
+import { useTrackedRaces } from '../hooks/tracking/useTrackedRaces';
 import { formatCountdown } from '../lib/dates/formatDate';
 import { buildChosenSchedule, type KeyRole } from '../lib/plan/seasonSchedule';
 

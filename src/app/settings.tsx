@@ -12,7 +12,7 @@ import { Screen } from '../components/ui/Screen';
 import { ScreenHeader } from '../components/ui/ScreenHeader';
 import { SectionHeader } from '../components/ui/SectionHeader';
 import { Text } from '../components/ui/Text';
-import { useSession } from '../hooks/useSession';
+import { useSession } from '../hooks/account/useSession';
 
 export default function SettingsRoute(): ReactElement {
   const email = useSession()?.email;

@@ -6,8 +6,8 @@ import { TrackRecordReport } from '../components/results/TrackRecordReport';
 import { BackBar } from '../components/ui/BackBar';
 import { Screen } from '../components/ui/Screen';
 import { ScreenHeader } from '../components/ui/ScreenHeader';
-import { useTier } from '../hooks/useTier';
-import { useTrackRecord } from '../hooks/useTrackRecord';
+import { useTier } from '../hooks/billing/useTier';
+import { useTrackRecord } from '../hooks/results/useTrackRecord';
 
 export default function TrackRecordRoute(): ReactElement {
   const trackRecord = useTrackRecord();

@@ -2,7 +2,7 @@ import { Tabs } from 'expo-router/js-tabs';
 import type { ReactElement } from 'react';
 
 import { TabBar, TABS } from '../../components/shell/TabBar';
-import { useAlertNotifications } from '../../hooks/useAlertNotifications';
+import { useAlertNotifications } from '../../hooks/alerts/useAlertNotifications';
 
 export default function TabLayout(): ReactElement {
   useAlertNotifications();

@@ -6,9 +6,9 @@ import { Composer } from '../../components/chat/Composer';
 import { MessageList } from '../../components/chat/MessageList';
 import { Screen } from '../../components/ui/Screen';
 import { ScreenHeader } from '../../components/ui/ScreenHeader';
-import { useChatComposer } from '../../hooks/useChatComposer';
-import { useKeyboardHeight } from '../../hooks/useKeyboardHeight';
-import { useStoreValue } from '../../hooks/useStoreValue';
+import { useChatComposer } from '../../hooks/chat/useChatComposer';
+import { useStoreValue } from '../../hooks/core/useStoreValue';
+import { useKeyboardHeight } from '../../hooks/ui/useKeyboardHeight';
 import { chatMessageListStore } from '../../store/chatStore';
 
 export default function ChatRoute(): ReactElement {

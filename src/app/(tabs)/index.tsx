@@ -13,8 +13,8 @@ import { TrackedRaceSection } from '../../components/home/TrackedRaceSection';
 import { ResultSheet } from '../../components/results/ResultSheet';
 import { Screen } from '../../components/ui/Screen';
 import { ScreenHeader } from '../../components/ui/ScreenHeader';
-import { useHomeSummary } from '../../hooks/useHomeSummary';
-import { useToday } from '../../hooks/useToday';
+import { useToday } from '../../hooks/core/useToday';
+import { useHomeSummary } from '../../hooks/tracking/useHomeSummary';
 import { formatLongDate } from '../../lib/dates/formatDate';
 import { isUpcoming, type TrackedRaceView } from '../../lib/tracking/trackedRaceView';
 

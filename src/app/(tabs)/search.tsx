@@ -5,8 +5,8 @@ import { SearchResults } from '../../components/search/SearchResults';
 import { IconButton } from '../../components/ui/IconButton';
 import { Screen } from '../../components/ui/Screen';
 import { ScreenHeader } from '../../components/ui/ScreenHeader';
-import { useAthlete } from '../../hooks/useAthlete';
-import { useSearchContext, useSearchFilters } from '../../hooks/useSearchFilters';
+import { useAthlete } from '../../hooks/account/useAthlete';
+import { useSearchContext, useSearchFilters } from '../../hooks/search/useSearchFilters';
 import { getMaxTravelKm } from '../../lib/search/searchFilters';
 
 export default function SearchRoute(): ReactElement {

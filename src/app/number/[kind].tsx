@@ -2,7 +2,7 @@ import { Redirect, useLocalSearchParams } from 'expo-router';
 import type { ReactElement } from 'react';
 
 import { NumberHistoryScreen } from '../../components/fitness/history/NumberHistoryScreen';
-import { useAthlete } from '../../hooks/useAthlete';
+import { useAthlete } from '../../hooks/account/useAthlete';
 import { parseHistorySubject } from '../../lib/fitness/numberHistory';
 
 export default function NumberHistoryRoute(): ReactElement {

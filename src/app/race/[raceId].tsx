@@ -5,7 +5,7 @@ import { RaceDetailScreen } from '../../components/race/RaceDetailScreen';
 import { RaceUnavailable } from '../../components/race/RaceUnavailable';
 import { BackBar } from '../../components/ui/BackBar';
 import { Screen } from '../../components/ui/Screen';
-import { useRaceDetail } from '../../hooks/useRaceDetail';
+import { useRaceDetail } from '../../hooks/race/useRaceDetail';
 
 export default function RaceRoute(): ReactElement {
   const { raceId } = useLocalSearchParams<{ raceId: string }>();

@@ -6,7 +6,7 @@ import { BackBar } from '../../components/ui/BackBar';
 import { EmptyState } from '../../components/ui/EmptyState';
 import { Screen } from '../../components/ui/Screen';
 import { ScreenHeader } from '../../components/ui/ScreenHeader';
-import { useTrackedRace } from '../../hooks/useTrackedRaces';
+import { useTrackedRace } from '../../hooks/tracking/useTrackedRaces';
 
 export default function TargetRoute(): ReactElement {
   const { raceId } = useLocalSearchParams<{ raceId: string }>();

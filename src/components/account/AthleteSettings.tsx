@@ -1,8 +1,8 @@
 import { type ReactElement, type ReactNode, useState } from 'react';
 import { YStack } from 'tamagui';
 
-import { showUndoableSuccess } from '../../hooks/feedback';
-import { useAthlete } from '../../hooks/useAthlete';
+import { showUndoableSuccess } from '../../actions/feedback';
+import { useAthlete } from '../../hooks/account/useAthlete';
 import { updateAthlete } from '../../store/athleteStore';
 import { MassRow } from '../fitness/MassRow';
 import { NumberSheet } from '../fitness/NumberSheet';

@@ -1,10 +1,10 @@
 import type { ReactElement } from 'react';
 
-import { showFailure, showSuccess } from '../../hooks/feedback';
-import { useAsyncAction } from '../../hooks/useAsyncAction';
-import { useBackupStatus } from '../../hooks/useBackupStatus';
-import { useIsOnline } from '../../hooks/useIsOnline';
-import { useToday } from '../../hooks/useToday';
+import { showFailure, showSuccess } from '../../actions/feedback';
+import { useBackupStatus } from '../../hooks/account/useBackupStatus';
+import { useAsyncAction } from '../../hooks/core/useAsyncAction';
+import { useIsOnline } from '../../hooks/core/useIsOnline';
+import { useToday } from '../../hooks/core/useToday';
 import { type BackupState, describeBackup } from '../../lib/account/describeBackup';
 import { syncNow } from '../../sync/scheduler';
 import type { Tone } from '../../theme/palettes';

@@ -3,16 +3,16 @@ import type { ReactElement } from 'react';
 import { YStack } from 'tamagui';
 
 import { ApiRequestError, type RequestErrorCode } from '../../api/ApiRequestError';
-import { useCodeEntry } from '../../hooks/useCodeEntry';
+import { useCodeEntry } from '../../hooks/account/useCodeEntry';
 import { formatDuration } from '../../lib/units/duration';
 import { size } from '../../theme/tokens';
 import { BackBar } from '../ui/BackBar';
 import { Button } from '../ui/Button';
+import { RequestErrorBanner } from '../ui/RequestErrorBanner';
 import { Screen } from '../ui/Screen';
 import { ScreenHeader } from '../ui/ScreenHeader';
 import { Text } from '../ui/Text';
 import { CodeField } from './CodeField';
-import { RequestErrorBanner } from './RequestErrorBanner';
 
 const CODE_ERRORS: Partial<Record<RequestErrorCode, string>> = {
   code_invalid: 'That code isn’t right. Check the newest email and try again.',

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { YStack } from 'tamagui';
 
-import { openLink } from '../../hooks/openLink';
+import { openLink } from '../../actions/openLink';
 import { SummaryCard } from '../ui/Card';
 import { Divider } from '../ui/Divider';
 import { ListRow } from '../ui/ListRow';

@@ -1,12 +1,12 @@
 import { type ReactElement, useState } from 'react';
 
-import { useAsyncAction } from '../../hooks/useAsyncAction';
+import { useAsyncAction } from '../../hooks/core/useAsyncAction';
 import { deleteAccount } from '../../sync/session';
 import { Banner } from '../ui/Banner';
 import { ConfirmSheet } from '../ui/ConfirmSheet';
 import { IconTile } from '../ui/IconTile';
 import { ListRow } from '../ui/ListRow';
-import { RequestErrorBanner } from './RequestErrorBanner';
+import { RequestErrorBanner } from '../ui/RequestErrorBanner';
 
 export function DeleteAccountRow(): ReactElement {
   const [isConfirming, setIsConfirming] = useState(false);

@@ -4,14 +4,14 @@ import { useForm } from 'react-hook-form';
 import { YStack } from 'tamagui';
 
 import { requestSignInCode } from '../../api/endpoints';
-import { useAsyncAction } from '../../hooks/useAsyncAction';
+import { useAsyncAction } from '../../hooks/core/useAsyncAction';
 import { parseEmail } from '../../lib/forms/textFields';
 import { BackBar } from '../ui/BackBar';
 import { Button } from '../ui/Button';
 import { FormTextField } from '../ui/FormTextField';
+import { RequestErrorBanner } from '../ui/RequestErrorBanner';
 import { Screen } from '../ui/Screen';
 import { ScreenHeader } from '../ui/ScreenHeader';
-import { RequestErrorBanner } from './RequestErrorBanner';
 
 const EMAIL_HINT = 'We’ll send you a 6-digit code, so there’s no password. New here? The code creates your account.';
 

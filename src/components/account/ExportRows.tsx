@@ -1,7 +1,7 @@
 import { type ReactElement, useState } from 'react';
 import { YStack } from 'tamagui';
 
-import { useExport } from '../../hooks/useExport';
+import { useExport } from '../../hooks/account/useExport';
 import { ENTITY_LABELS, ENTITY_TYPES, listRecords } from '../../lib/export/exportFiles';
 import { formatCount } from '../../lib/units/decimal';
 import { readAccountExport } from '../../store/readAccountExport';

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 
-import { useSignOutReason } from '../../hooks/useSession';
+import { useSignOutReason } from '../../hooks/account/useSession';
 import { Banner } from '../ui/Banner';
 
 /** Says why the athlete is back on Welcome. */

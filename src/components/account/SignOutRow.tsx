@@ -1,7 +1,7 @@
 import { type ReactElement, useState } from 'react';
 
-import { useAsyncAction } from '../../hooks/useAsyncAction';
-import { useBackupStatus } from '../../hooks/useBackupStatus';
+import { useBackupStatus } from '../../hooks/account/useBackupStatus';
+import { useAsyncAction } from '../../hooks/core/useAsyncAction';
 import { formatCount } from '../../lib/units/decimal';
 import { signOut } from '../../sync/session';
 import { Banner } from '../ui/Banner';

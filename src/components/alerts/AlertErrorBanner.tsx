@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 
 import { hasErrorCode } from '../../api/ApiRequestError';
-import { RequestErrorBanner } from '../account/RequestErrorBanner';
 import { Banner } from '../ui/Banner';
+import { RequestErrorBanner } from '../ui/RequestErrorBanner';
 
 export function AlertErrorBanner({ error }: { error: Error }): ReactElement {
   if (hasErrorCode(error, 'alert_limit_reached')) {

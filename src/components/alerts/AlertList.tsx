@@ -3,9 +3,9 @@ import { FlatList } from 'react-native';
 import { YStack } from 'tamagui';
 
 import type { Alert, AlertMatch, AlertUsage } from '../../api/schema.generated';
-import { useAlerts } from '../../hooks/useAlerts';
-import type { Refresh } from '../../hooks/useRefresh';
-import { useToday } from '../../hooks/useToday';
+import { useAlerts } from '../../hooks/alerts/useAlerts';
+import type { Refresh } from '../../hooks/core/useRefresh';
+import { useToday } from '../../hooks/core/useToday';
 import { getResetDate } from '../../lib/alerts/getResetDate';
 import { formatShortDate } from '../../lib/dates/formatDate';
 import { space } from '../../theme/tokens';

@@ -1,11 +1,11 @@
 import type { ReactElement } from 'react';
 import { XStack } from 'tamagui';
 
+import { showFailure } from '../../actions/feedback';
 import { isConnectionError } from '../../api/ApiRequestError';
 import type { Alert } from '../../api/schema.generated';
-import { showFailure } from '../../hooks/feedback';
-import { useAsyncAction } from '../../hooks/useAsyncAction';
-import { useSearchContext } from '../../hooks/useSearchFilters';
+import { useAsyncAction } from '../../hooks/core/useAsyncAction';
+import { useSearchContext } from '../../hooks/search/useSearchFilters';
 import { formatAlertScope, formatAlertTitle } from '../../lib/alerts/describeAlert';
 import { updateAlert } from '../../sync/alerts';
 import { IconTile } from '../ui/IconTile';

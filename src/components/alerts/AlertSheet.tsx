@@ -2,8 +2,8 @@ import { type ReactElement, useState } from 'react';
 import { YStack } from 'tamagui';
 
 import type { Alert } from '../../api/schema.generated';
-import { useAthlete } from '../../hooks/useAthlete';
-import { useSaveAlert } from '../../hooks/useSaveAlert';
+import { useAthlete } from '../../hooks/account/useAthlete';
+import { useSaveAlert } from '../../hooks/alerts/useSaveAlert';
 import { type AlertDraft, buildAlertCriteria, hasSameCriteria } from '../../lib/alerts/alertDraft';
 import { getHomePoint } from '../../lib/search/coordinates';
 import { BottomSheet } from '../ui/BottomSheet';

@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
 import { XStack, YStack } from 'tamagui';
 
+import { openPaywall } from '../../actions/openPaywall';
 import type { AlertUsage } from '../../api/schema.generated';
-import { openPaywall } from '../../hooks/openPaywall';
-import { useToday } from '../../hooks/useToday';
+import { useToday } from '../../hooks/core/useToday';
 import { getResetDate } from '../../lib/alerts/getResetDate';
 import { formatShortDate } from '../../lib/dates/formatDate';
 import { formatCount } from '../../lib/units/decimal';

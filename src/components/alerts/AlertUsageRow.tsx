@@ -2,7 +2,7 @@ import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 
 import type { AlertUsage } from '../../api/schema.generated';
-import { useAlerts } from '../../hooks/useAlerts';
+import { useAlerts } from '../../hooks/alerts/useAlerts';
 import { Badge } from '../ui/Badge';
 import { IconTile } from '../ui/IconTile';
 import { ListRow } from '../ui/ListRow';

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 
 import { isConnectionError } from '../../api/ApiRequestError';
-import type { Refresh } from '../../hooks/useRefresh';
+import type { Refresh } from '../../hooks/core/useRefresh';
 import { RaceRowsSkeleton } from '../race/RaceRowsSkeleton';
 import { EmptyState } from '../ui/EmptyState';
 

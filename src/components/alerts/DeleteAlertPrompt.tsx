@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 
+import { showSuccess } from '../../actions/feedback';
 import type { Alert } from '../../api/schema.generated';
-import { showSuccess } from '../../hooks/feedback';
-import { useAsyncAction } from '../../hooks/useAsyncAction';
+import { useAsyncAction } from '../../hooks/core/useAsyncAction';
 import { formatAlertTitle } from '../../lib/alerts/describeAlert';
 import { deleteAlert } from '../../sync/alerts';
 import { ConfirmContent } from '../ui/ConfirmContent';

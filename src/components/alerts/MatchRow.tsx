@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
 
 import type { AlertMatch } from '../../api/schema.generated';
-import { useRacePrediction } from '../../hooks/useRacePrediction';
-import { useSearchContext } from '../../hooks/useSearchFilters';
-import { useTrackedRace } from '../../hooks/useTrackedRaces';
+import { useRacePrediction } from '../../hooks/race/useRacePrediction';
+import { useSearchContext } from '../../hooks/search/useSearchFilters';
+import { useTrackedRace } from '../../hooks/tracking/useTrackedRaces';
 import { toCalendarDate } from '../../lib/dates/calendarDate';
 import { formatShortDate } from '../../lib/dates/formatDate';
 import { calculateDistanceKm } from '../../lib/search/coordinates';

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { Linking } from 'react-native';
 
-import { usePush } from '../../hooks/usePush';
+import { usePush } from '../../hooks/alerts/usePush';
 import { Banner } from '../ui/Banner';
 
 const NOTICE = { icon: 'bell-off', tone: 'neutral', title: 'Alerts show in the app only' } as const;

@@ -1,7 +1,7 @@
 import { type ReactElement, useState } from 'react';
 
-import { openPaywall } from '../../hooks/openPaywall';
-import { useActiveRaces, useNeedsRaceChoice } from '../../hooks/useTrackedRaces';
+import { openPaywall } from '../../actions/openPaywall';
+import { useActiveRaces, useNeedsRaceChoice } from '../../hooks/tracking/useTrackedRaces';
 import { FREE_TRACKED_RACE_LIMIT } from '../../lib/tracking/trackingLimit';
 import { Banner } from '../ui/Banner';
 import { ActiveRaceSheet } from './ActiveRaceSheet';

@@ -1,7 +1,7 @@
 import { type ReactElement, useState } from 'react';
 
-import { showSuccess } from '../../hooks/feedback';
-import { useActiveRaces } from '../../hooks/useTrackedRaces';
+import { showSuccess } from '../../actions/feedback';
+import { useActiveRaces } from '../../hooks/tracking/useTrackedRaces';
 import { FREE_TRACKED_RACE_LIMIT } from '../../lib/tracking/trackingLimit';
 import { keepActiveRaces } from '../../store/trackingActions';
 import { RaceChoiceRow } from '../plan/RaceChoiceRow';

@@ -3,7 +3,7 @@ import { View } from 'react-native';
 import Svg, { Defs, LinearGradient, Rect, Stop } from 'react-native-svg';
 import { XStack, YStack } from 'tamagui';
 
-import { openPaywall, type PaywallReason } from '../../hooks/openPaywall';
+import { openPaywall, type PaywallReason } from '../../actions/openPaywall';
 import { usePalette } from '../../theme/usePalette';
 import { Button } from '../ui/Button';
 import { Card } from '../ui/Card';

@@ -1,11 +1,11 @@
 import type { ReactElement } from 'react';
 
-import { showFailure } from '../../hooks/feedback';
-import { goBack } from '../../hooks/navigation';
-import { useAsyncAction } from '../../hooks/useAsyncAction';
-import { useIsOnline } from '../../hooks/useIsOnline';
-import type { OfferState } from '../../hooks/useOffer';
-import type { Purchase } from '../../hooks/usePurchase';
+import { showFailure } from '../../actions/feedback';
+import { goBack } from '../../actions/navigation';
+import type { OfferState } from '../../hooks/billing/useOffer';
+import type { Purchase } from '../../hooks/billing/usePurchase';
+import { useAsyncAction } from '../../hooks/core/useAsyncAction';
+import { useIsOnline } from '../../hooks/core/useIsOnline';
 import { syncNow } from '../../sync/scheduler';
 import { size } from '../../theme/tokens';
 import { Banner } from '../ui/Banner';

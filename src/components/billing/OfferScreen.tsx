@@ -1,16 +1,16 @@
 import type { ReactElement } from 'react';
 import { YStack } from 'tamagui';
 
-import { useOffer } from '../../hooks/useOffer';
-import { usePurchase } from '../../hooks/usePurchase';
+import { useOffer } from '../../hooks/billing/useOffer';
+import { usePurchase } from '../../hooks/billing/usePurchase';
 import { BackBar } from '../ui/BackBar';
 import { Button } from '../ui/Button';
 import { Screen } from '../ui/Screen';
 import { ScreenHeader } from '../ui/ScreenHeader';
 import { Text } from '../ui/Text';
 import { OfferFooter } from './OfferFooter';
-import type { PaywallText } from './paywallText';
 import { TierComparison } from './TierComparison';
+import type { PaywallText } from './paywallText';
 
 /** The Paywall as a free athlete sees it. */
 export function OfferScreen({ text }: { text: PaywallText }): ReactElement {

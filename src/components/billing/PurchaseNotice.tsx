@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 
-import type { PurchaseStatus } from '../../hooks/usePurchase';
+import type { PurchaseStatus } from '../../hooks/billing/usePurchase';
 import { Banner, type BannerProps } from '../ui/Banner';
 
 const FAILURE = { icon: 'alert-circle', tone: 'danger' } as const;

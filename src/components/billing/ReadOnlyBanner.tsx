@@ -1,6 +1,6 @@
 import { type ReactElement, useState } from 'react';
 
-import { openPaywall } from '../../hooks/openPaywall';
+import { openPaywall } from '../../actions/openPaywall';
 import { Banner } from '../ui/Banner';
 import { ActiveRaceSheet } from './ActiveRaceSheet';
 

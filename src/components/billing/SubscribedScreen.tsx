@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
 import { YStack } from 'tamagui';
 
-import { goBack } from '../../hooks/navigation';
-import { useSubscription } from '../../hooks/useTier';
-import { useToday } from '../../hooks/useToday';
+import { goBack } from '../../actions/navigation';
+import { useSubscription } from '../../hooks/billing/useTier';
+import { useToday } from '../../hooks/core/useToday';
 import { describeSubscription } from '../../lib/billing/describeSubscription';
 import { BackBar } from '../ui/BackBar';
 import { Banner } from '../ui/Banner';

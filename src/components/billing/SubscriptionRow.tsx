@@ -1,9 +1,9 @@
 import { type ReactElement, useState } from 'react';
 
-import { openPaywall } from '../../hooks/openPaywall';
-import { useSubscription } from '../../hooks/useTier';
-import { useToday } from '../../hooks/useToday';
-import { useActiveRaces } from '../../hooks/useTrackedRaces';
+import { openPaywall } from '../../actions/openPaywall';
+import { useSubscription } from '../../hooks/billing/useTier';
+import { useToday } from '../../hooks/core/useToday';
+import { useActiveRaces } from '../../hooks/tracking/useTrackedRaces';
 import { describeSubscription, type SubscriptionState } from '../../lib/billing/describeSubscription';
 import { formatCount } from '../../lib/units/decimal';
 import type { Tone } from '../../theme/palettes';

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { XStack, YStack } from 'tamagui';
 
-import type { PaywallReason } from '../../hooks/openPaywall';
+import type { PaywallReason } from '../../actions/openPaywall';
 import { FREE_TRACKED_RACE_LIMIT } from '../../lib/tracking/trackingLimit';
 import type { Offer } from '../../services/billing';
 import type { ColorRole } from '../../theme/palettes';

@@ -1,4 +1,4 @@
-import type { PaywallReason } from '../../hooks/openPaywall';
+import type { PaywallReason } from '../../actions/openPaywall';
 import { FREE_TRACKED_RACE_LIMIT } from '../../lib/tracking/trackingLimit';
 
 /** The server enforces this limit. */

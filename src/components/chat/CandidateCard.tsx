@@ -1,16 +1,16 @@
 import type { ReactElement } from 'react';
 import { YStack } from 'tamagui';
 
-import { useChatRace } from '../../hooks/useChatRace';
+import { useChatRace } from '../../hooks/chat/useChatRace';
 import type { RaceActionType } from '../../lib/chat/outdatedReason';
 import type { ChatMessage } from '../../lib/records';
 import { updateChatCard } from '../../store/chatStore';
 import { Button } from '../ui/Button';
 import { Card } from '../ui/Card';
 import { Text } from '../ui/Text';
-import { RACE_ACTION_WORDING } from './cardWording';
 import { ChatRaceSummary } from './ChatRaceSummary';
 import { SettledCard } from './SettledCard';
+import { RACE_ACTION_WORDING } from './cardWording';
 
 function CandidateRow({ raceId, onPick }: { raceId: string; onPick: () => void }): ReactElement | null {
   const race = useChatRace(raceId);

@@ -3,8 +3,8 @@ import { ScrollView } from 'react-native';
 import { XStack, YStack } from 'tamagui';
 
 import type { Sport, UnitSystem } from '../../api/schema.generated';
-import { useAthlete } from '../../hooks/useAthlete';
-import { useActiveRaces } from '../../hooks/useTrackedRaces';
+import { useAthlete } from '../../hooks/account/useAthlete';
+import { useActiveRaces } from '../../hooks/tracking/useTrackedRaces';
 import type { Tone } from '../../theme/palettes';
 import { SummaryCard } from '../ui/Card';
 import type { IconName } from '../ui/Icon';

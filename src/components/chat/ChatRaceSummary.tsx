@@ -2,9 +2,9 @@ import type { ReactElement } from 'react';
 import { XStack, YStack } from 'tamagui';
 
 import type { Race } from '../../api/schema.generated';
-import { useUnitSystem } from '../../hooks/useAthlete';
-import { useRacePrediction } from '../../hooks/useRacePrediction';
-import { useToday } from '../../hooks/useToday';
+import { useUnitSystem } from '../../hooks/account/useAthlete';
+import { useToday } from '../../hooks/core/useToday';
+import { useRacePrediction } from '../../hooks/race/useRacePrediction';
 import { formatRaceDate } from '../../lib/dates/formatDate';
 import type { Prediction } from '../../lib/prediction/predictRace';
 import { formatRowRange } from '../../lib/prediction/predictionLabels';

@@ -2,9 +2,9 @@ import { type ReactElement, useRef } from 'react';
 import type { TextInput } from 'react-native';
 import { XStack, YStack } from 'tamagui';
 
-import type { ChatComposer } from '../../hooks/useChatComposer';
-import { useDictation } from '../../hooks/useDictation';
-import { useIsOnline } from '../../hooks/useIsOnline';
+import type { ChatComposer } from '../../hooks/chat/useChatComposer';
+import { useDictation } from '../../hooks/chat/useDictation';
+import { useIsOnline } from '../../hooks/core/useIsOnline';
 import { MAX_MESSAGE_LENGTH } from '../../lib/chat/chatRows';
 import { formatCount } from '../../lib/units/decimal';
 import { IconButton } from '../ui/IconButton';

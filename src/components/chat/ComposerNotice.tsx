@@ -3,7 +3,7 @@ import { Linking } from 'react-native';
 import { YStack } from 'tamagui';
 
 import { hasErrorCode } from '../../api/ApiRequestError';
-import type { DictationProblem } from '../../hooks/useDictation';
+import type { DictationProblem } from '../../hooks/chat/useDictation';
 import { Banner, type BannerProps } from '../ui/Banner';
 
 const OFFLINE_TITLE = 'Chat is offline';

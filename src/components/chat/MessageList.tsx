@@ -2,8 +2,8 @@ import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import { type ReactElement, useEffect, useEffectEvent, useRef } from 'react';
 import { View } from 'react-native';
 
-import { useFollowListEnd } from '../../hooks/useFollowListEnd';
-import { useToday } from '../../hooks/useToday';
+import { useToday } from '../../hooks/core/useToday';
+import { useFollowListEnd } from '../../hooks/ui/useFollowListEnd';
 import { buildChatRows, type ChatRow } from '../../lib/chat/chatRows';
 import type { ChatMessage } from '../../lib/records';
 import { space } from '../../theme/tokens';

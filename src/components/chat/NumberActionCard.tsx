@@ -2,9 +2,9 @@ import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { XStack, YStack } from 'tamagui';
 
-import { useUnitSystem } from '../../hooks/useAthlete';
-import { useEditEffect } from '../../hooks/useEditPreview';
-import { useFitnessProfile } from '../../hooks/useFitness';
+import { useUnitSystem } from '../../hooks/account/useAthlete';
+import { useEditEffect } from '../../hooks/fitness/useEditPreview';
+import { useFitnessProfile } from '../../hooks/fitness/useFitness';
 import { getProposedWeekStart, type ProposedNumber } from '../../lib/chat/proposedNumber';
 import { formatWeekRange } from '../../lib/dates/formatDate';
 import { findCurrentEntry } from '../../lib/fitness/currentNumbers';

@@ -1,7 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
 import { XStack } from 'tamagui';
 
-import { confirmChatCard } from '../../hooks/confirmChatCard';
+import { confirmChatCard } from '../../actions/confirmChatCard';
 import { updateChatCard } from '../../store/chatStore';
 import { Button } from '../ui/Button';
 import { Card } from '../ui/Card';

@@ -1,17 +1,17 @@
 import type { ReactElement } from 'react';
 
-import { useChatRace } from '../../hooks/useChatRace';
-import { useOpenRace } from '../../hooks/useRaceDetail';
-import { useToday } from '../../hooks/useToday';
-import { useTrackedRace } from '../../hooks/useTrackedRaces';
+import { useChatRace } from '../../hooks/chat/useChatRace';
+import { useToday } from '../../hooks/core/useToday';
+import { useOpenRace } from '../../hooks/race/useRaceDetail';
+import { useTrackedRace } from '../../hooks/tracking/useTrackedRaces';
 import { getOutdatedReason, type RaceActionType } from '../../lib/chat/outdatedReason';
 import type { ChatMessage, TrackedRace } from '../../lib/records';
 import { updateChatCard } from '../../store/chatStore';
-import { RACE_ACTION_WORDING } from './cardWording';
 import { ChatRaceSummary } from './ChatRaceSummary';
 import { MessageBubble } from './MessageBubble';
 import { ProposalCard } from './ProposalCard';
 import { SettledCard } from './SettledCard';
+import { RACE_ACTION_WORDING } from './cardWording';
 
 interface RaceActionCardProps {
   message: ChatMessage;

@@ -2,8 +2,8 @@ import type { ReactElement } from 'react';
 import { ScrollView } from 'react-native';
 
 import type { Sport } from '../../api/schema.generated';
-import { useAthlete } from '../../hooks/useAthlete';
-import { useActiveRaces } from '../../hooks/useTrackedRaces';
+import { useAthlete } from '../../hooks/account/useAthlete';
+import { useActiveRaces } from '../../hooks/tracking/useTrackedRaces';
 import { space } from '../../theme/tokens';
 import { Chip } from '../ui/Chip';
 

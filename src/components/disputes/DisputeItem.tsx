@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { XStack, YStack } from 'tamagui';
 
-import { useToday } from '../../hooks/useToday';
+import { useToday } from '../../hooks/core/useToday';
 import { toCalendarDate } from '../../lib/dates/calendarDate';
 import { formatShortDate } from '../../lib/dates/formatDate';
 import type { LocalDispute } from '../../store/disputeStore';

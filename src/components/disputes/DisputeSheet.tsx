@@ -3,9 +3,9 @@ import type { ReactElement } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
 import { YStack } from 'tamagui';
 
+import { showSuccess } from '../../actions/feedback';
 import type { DisputeTargetType } from '../../api/schema.generated';
-import { showSuccess } from '../../hooks/feedback';
-import { useIsOnline } from '../../hooks/useIsOnline';
+import { useIsOnline } from '../../hooks/core/useIsOnline';
 import type { DisputeSubject } from '../../lib/disputes/raceSubjects';
 import { MAX_NOTE_LENGTH } from '../../lib/forms/textFields';
 import { formatCount } from '../../lib/units/decimal';

@@ -1,7 +1,7 @@
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 
-import { useDisputes } from '../../hooks/useDisputes';
+import { useDisputes } from '../../hooks/disputes/useDisputes';
 import { IconTile } from '../ui/IconTile';
 import { ListRow } from '../ui/ListRow';
 import { summarizeDisputes } from './disputeStatuses';

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { XStack, YStack } from 'tamagui';
 
-import type { EditEffect } from '../../hooks/useEditPreview';
+import type { EditEffect } from '../../hooks/fitness/useEditPreview';
 import { describeEffect } from '../../lib/prediction/describeEffect';
 import type { Prediction } from '../../lib/prediction/predictRace';
 import { formatDurationRange } from '../../lib/units/duration';

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { XStack, YStack } from 'tamagui';
 
-import { useUnitSystem } from '../../hooks/useAthlete';
+import { useUnitSystem } from '../../hooks/account/useAthlete';
 import { listEquivalentTimes, STANDARD_RUN_DISTANCES } from '../../lib/fitness/equivalentTimes';
 import { formatDuration } from '../../lib/units/duration';
 import { formatPaceWithUnit } from '../../lib/units/pace';

@@ -1,8 +1,8 @@
 import { type ReactElement, useState } from 'react';
 
 import type { Race, Sport } from '../../api/schema.generated';
-import { useFitnessProfile } from '../../hooks/useFitness';
-import { useToday } from '../../hooks/useToday';
+import { useToday } from '../../hooks/core/useToday';
+import { useFitnessProfile } from '../../hooks/fitness/useFitness';
 import { formatShortDate } from '../../lib/dates/formatDate';
 import { getWeekEnd } from '../../lib/dates/weeks';
 import { areWeeksStale } from '../../lib/fitness/trainingPrompts';

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 
-import { useAthlete } from '../../hooks/useAthlete';
-import { useToday } from '../../hooks/useToday';
+import { useAthlete } from '../../hooks/account/useAthlete';
+import { useToday } from '../../hooks/core/useToday';
 import { formatLastUpdated } from '../../lib/dates/formatDate';
 import { getNumberLabel } from '../../lib/fitness/numberLabels';
 import { formatMass } from '../../lib/units/quantity';

@@ -2,7 +2,7 @@ import { type ReactElement, useState } from 'react';
 import { XStack, YStack } from 'tamagui';
 
 import type { Race, Sport } from '../../api/schema.generated';
-import { useFitnessProfile } from '../../hooks/useFitness';
+import { useFitnessProfile } from '../../hooks/fitness/useFitness';
 import { getNumberLabel } from '../../lib/fitness/numberLabels';
 import type { MissingField } from '../../lib/fitness/summarizeFitness';
 import type { NumberTarget } from '../../lib/forms/numberForm';

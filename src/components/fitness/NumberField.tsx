@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 
-import type { NumberForm } from '../../hooks/useNumberForm';
+import type { NumberForm } from '../../hooks/fitness/useNumberForm';
 import type { InputField } from '../../lib/forms/InputField';
 import { FormTextField } from '../ui/FormTextField';
 

@@ -1,12 +1,12 @@
 import { type ReactElement, useState } from 'react';
 
+import { showUndoableSuccess } from '../../actions/feedback';
 import type { Race } from '../../api/schema.generated';
-import { showUndoableSuccess } from '../../hooks/feedback';
-import { useUnitSystem } from '../../hooks/useAthlete';
-import { useEditedProfile, useEditEffect } from '../../hooks/useEditPreview';
-import { useFitnessProfile } from '../../hooks/useFitness';
-import { type NumberForm, useNumberForm } from '../../hooks/useNumberForm';
-import { useToday } from '../../hooks/useToday';
+import { useUnitSystem } from '../../hooks/account/useAthlete';
+import { useToday } from '../../hooks/core/useToday';
+import { useEditedProfile, useEditEffect } from '../../hooks/fitness/useEditPreview';
+import { useFitnessProfile } from '../../hooks/fitness/useFitness';
+import { type NumberForm, useNumberForm } from '../../hooks/fitness/useNumberForm';
 import { describeNumber } from '../../lib/fitness/numberDescriptions';
 import { getNumberLabel } from '../../lib/fitness/numberLabels';
 import { getPowerByKind } from '../../lib/fitness/powerCurve';

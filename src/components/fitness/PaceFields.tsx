@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 import { YStack } from 'tamagui';
 
-import { useUnitSystem } from '../../hooks/useAthlete';
-import type { NumberForm } from '../../hooks/useNumberForm';
+import { useUnitSystem } from '../../hooks/account/useAthlete';
+import type { NumberForm } from '../../hooks/fitness/useNumberForm';
 import { STANDARD_RUN_DISTANCES } from '../../lib/fitness/equivalentTimes';
 import type { NumberInput } from '../../lib/forms/numberForm';
 import { getQuantityField } from '../../lib/forms/quantityFields';

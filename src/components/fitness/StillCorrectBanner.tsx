@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 
-import { type Action, showUndoableSuccess } from '../../hooks/feedback';
-import { useUnitSystem } from '../../hooks/useAthlete';
+import { type Action, showUndoableSuccess } from '../../actions/feedback';
+import { useUnitSystem } from '../../hooks/account/useAthlete';
 import { formatDaysAgo } from '../../lib/dates/formatDate';
 import { formatNumberValue } from '../../lib/fitness/numberLabels';
 import type { FitnessProfile } from '../../lib/fitness/summarizeFitness';

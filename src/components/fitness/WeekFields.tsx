@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 
-import type { NumberForm } from '../../hooks/useNumberForm';
+import type { NumberForm } from '../../hooks/fitness/useNumberForm';
 import { formatWeekRange } from '../../lib/dates/formatDate';
 import type { NumberInput } from '../../lib/forms/numberForm';
 import { FieldGrid } from './FieldGrid';

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { G, Rect } from 'react-native-svg';
 
-import { useUnitSystem } from '../../hooks/useAthlete';
+import { useUnitSystem } from '../../hooks/account/useAthlete';
 import { formatDateParts, formatWeekRange } from '../../lib/dates/formatDate';
 import { formatDistance, formatQuantityParts } from '../../lib/units/quantity';
 import { radius, space } from '../../theme/tokens';

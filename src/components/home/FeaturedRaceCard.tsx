@@ -1,12 +1,12 @@
 import type { ReactElement } from 'react';
 import { XStack, YStack } from 'tamagui';
 
-import { openSearch } from '../../hooks/navigation';
-import { useUnitSystem } from '../../hooks/useAthlete';
-import { useIsNarrowScreen } from '../../hooks/useIsNarrowScreen';
-import { useRaceActions } from '../../hooks/useRaceActions';
-import { useOpenRace } from '../../hooks/useRaceDetail';
-import { useToday } from '../../hooks/useToday';
+import { openSearch } from '../../actions/navigation';
+import { useUnitSystem } from '../../hooks/account/useAthlete';
+import { useToday } from '../../hooks/core/useToday';
+import { useRaceActions } from '../../hooks/race/useRaceActions';
+import { useOpenRace } from '../../hooks/race/useRaceDetail';
+import { useIsNarrowScreen } from '../../hooks/ui/useIsNarrowScreen';
 import { formatRaceDate } from '../../lib/dates/formatDate';
 import type { Prediction } from '../../lib/prediction/predictRace';
 import { formatConservativeTime, LIMITER_LABELS } from '../../lib/prediction/predictionLabels';

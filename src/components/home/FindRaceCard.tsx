@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
 import { YStack } from 'tamagui';
 
-import { openSearch } from '../../hooks/navigation';
-import { useAthlete } from '../../hooks/useAthlete';
-import { useFitnessSummary } from '../../hooks/useFitness';
+import { openSearch } from '../../actions/navigation';
+import { useAthlete } from '../../hooks/account/useAthlete';
+import { useFitnessSummary } from '../../hooks/fitness/useFitness';
 import { Button } from '../ui/Button';
 import { SummaryCard } from '../ui/Card';
 import { Text } from '../ui/Text';

@@ -2,8 +2,8 @@ import type { ReactElement } from 'react';
 import { YStack } from 'tamagui';
 
 import type { Race } from '../../api/schema.generated';
-import { useToday } from '../../hooks/useToday';
-import { useReadinessHistory } from '../../hooks/useTrackedRaces';
+import { useToday } from '../../hooks/core/useToday';
+import { useReadinessHistory } from '../../hooks/tracking/useTrackedRaces';
 import {
   listReadinessSamples,
   READINESS_DAY_COUNT,

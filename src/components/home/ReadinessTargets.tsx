@@ -2,9 +2,9 @@ import { type ReactElement, useState } from 'react';
 import { XStack, YStack } from 'tamagui';
 
 import type { FitnessSummary, Race } from '../../api/schema.generated';
-import { useUnitSystem } from '../../hooks/useAthlete';
-import { useFitnessProfile } from '../../hooks/useFitness';
-import { useToday } from '../../hooks/useToday';
+import { useUnitSystem } from '../../hooks/account/useAthlete';
+import { useToday } from '../../hooks/core/useToday';
+import { useFitnessProfile } from '../../hooks/fitness/useFitness';
 import { formatDaysAgo } from '../../lib/dates/formatDate';
 import { getNumberLabel } from '../../lib/fitness/numberLabels';
 import { calculateReadinessGains, getReadinessTargets } from '../../lib/fitness/readinessGains';

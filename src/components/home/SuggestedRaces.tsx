@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 
-import { useAthlete } from '../../hooks/useAthlete';
-import { useSuggestedRaces } from '../../hooks/useSuggestedRaces';
+import { useAthlete } from '../../hooks/account/useAthlete';
+import { useSuggestedRaces } from '../../hooks/search/useSuggestedRaces';
 import { RaceRow } from '../race/RaceRow';
 import { RaceRowsSkeleton } from '../race/RaceRowsSkeleton';
 import { Divider } from '../ui/Divider';

@@ -2,9 +2,9 @@ import type { ReactElement } from 'react';
 import { YStack } from 'tamagui';
 
 import type { UnitSystem } from '../../api/schema.generated';
-import { useAthlete } from '../../hooks/useAthlete';
-import { useFitnessProfile } from '../../hooks/useFitness';
-import { useNumberForm } from '../../hooks/useNumberForm';
+import { useAthlete } from '../../hooks/account/useAthlete';
+import { useFitnessProfile } from '../../hooks/fitness/useFitness';
+import { useNumberForm } from '../../hooks/fitness/useNumberForm';
 import { buildNumberInput } from '../../lib/forms/numberForm';
 import { getQuantityField } from '../../lib/forms/quantityFields';
 import { updateAthlete } from '../../store/athleteStore';

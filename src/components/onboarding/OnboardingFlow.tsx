@@ -1,7 +1,7 @@
 import { type ReactElement, useState } from 'react';
 
-import { useAthlete } from '../../hooks/useAthlete';
-import { useHasJustChanged } from '../../hooks/useHasJustChanged';
+import { useAthlete } from '../../hooks/account/useAthlete';
+import { useHasJustChanged } from '../../hooks/ui/useHasJustChanged';
 import { completeOnboardingStep, ONBOARDING_STEP_COUNT } from '../../store/athleteStore';
 import { BasicsStep } from './BasicsStep';
 import { PaceStep } from './PaceStep';

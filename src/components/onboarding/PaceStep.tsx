@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 
-import { useUnitSystem } from '../../hooks/useAthlete';
-import { useFitnessProfile } from '../../hooks/useFitness';
-import { useNumberForm } from '../../hooks/useNumberForm';
+import { useUnitSystem } from '../../hooks/account/useAthlete';
+import { useFitnessProfile } from '../../hooks/fitness/useFitness';
+import { useNumberForm } from '../../hooks/fitness/useNumberForm';
 import { buildNumberInput } from '../../lib/forms/numberForm';
 import { EquivalentTimesCard } from '../fitness/EquivalentTimesCard';
 import { PaceFields } from '../fitness/PaceFields';

@@ -1,10 +1,10 @@
 import type { ReactElement } from 'react';
 import { YStack } from 'tamagui';
 
-import { useUnitSystem } from '../../hooks/useAthlete';
-import { useEditedProfile } from '../../hooks/useEditPreview';
-import { useFitnessProfile } from '../../hooks/useFitness';
-import { useNumberForm } from '../../hooks/useNumberForm';
+import { useUnitSystem } from '../../hooks/account/useAthlete';
+import { useEditedProfile } from '../../hooks/fitness/useEditPreview';
+import { useFitnessProfile } from '../../hooks/fitness/useFitness';
+import { useNumberForm } from '../../hooks/fitness/useNumberForm';
 import { getNumberLabel } from '../../lib/fitness/numberLabels';
 import { getPowerByKind, listPowerPoints, POWER_DURATIONS } from '../../lib/fitness/powerCurve';
 import { buildNumberInput, type NumberInput } from '../../lib/forms/numberForm';

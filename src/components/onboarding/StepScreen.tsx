@@ -1,8 +1,8 @@
 import { type ReactElement, type ReactNode, useState } from 'react';
 import { XStack, YStack } from 'tamagui';
 
-import { useAndroidBack } from '../../hooks/useAndroidBack';
-import type { NumberForm } from '../../hooks/useNumberForm';
+import type { NumberForm } from '../../hooks/fitness/useNumberForm';
+import { useAndroidBack } from '../../hooks/ui/useAndroidBack';
 import type { NumberEdit } from '../../lib/forms/numberForm';
 import { ONBOARDING_STEP_COUNT } from '../../store/athleteStore';
 import { replaceNumbers } from '../../store/numberEdits';

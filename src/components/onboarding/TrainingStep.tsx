@@ -1,11 +1,11 @@
 import { type ReactElement, useState } from 'react';
 import { XStack, YStack } from 'tamagui';
 
-import { useAthlete } from '../../hooks/useAthlete';
-import { useEditedProfile } from '../../hooks/useEditPreview';
-import { useFitnessProfile } from '../../hooks/useFitness';
-import { useNumberForm } from '../../hooks/useNumberForm';
-import { useToday } from '../../hooks/useToday';
+import { useAthlete } from '../../hooks/account/useAthlete';
+import { useToday } from '../../hooks/core/useToday';
+import { useEditedProfile } from '../../hooks/fitness/useEditPreview';
+import { useFitnessProfile } from '../../hooks/fitness/useFitness';
+import { useNumberForm } from '../../hooks/fitness/useNumberForm';
 import { describeNumber, WEEKS_DESCRIPTION } from '../../lib/fitness/numberDescriptions';
 import { getNumberLabel } from '../../lib/fitness/numberLabels';
 import { listRecentWeeks } from '../../lib/fitness/trainingPrompts';

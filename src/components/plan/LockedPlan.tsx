@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 
-import { useAthlete } from '../../hooks/useAthlete';
-import { useToday } from '../../hooks/useToday';
-import { useTrackedRaces } from '../../hooks/useTrackedRaces';
+import { useAthlete } from '../../hooks/account/useAthlete';
+import { useToday } from '../../hooks/core/useToday';
+import { useTrackedRaces } from '../../hooks/tracking/useTrackedRaces';
 import { buildExampleSchedule, buildPreviewSchedule, EXAMPLE_WEEK_COUNT } from '../../lib/plan/seasonSchedule';
 import { LockedPreview } from '../billing/LockedPreview';
 import { PlanEntryList } from './PlanEntryList';

@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 import { YStack } from 'tamagui';
 
+import { runTrackingAction } from '../../actions/runTrackingAction';
 import type { SplitStrategy } from '../../api/schema.generated';
-import { runTrackingAction } from '../../hooks/runTrackingAction';
 import type { RaceTarget } from '../../lib/plan/raceTarget';
 import type { TrackedRaceView } from '../../lib/tracking/trackedRaceView';
 import { setRaceTarget } from '../../store/trackingActions';

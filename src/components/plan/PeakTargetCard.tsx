@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 import { XStack, YStack } from 'tamagui';
 
-import { openTarget } from '../../hooks/navigation';
-import { useUnitSystem } from '../../hooks/useAthlete';
+import { openTarget } from '../../actions/navigation';
+import { useUnitSystem } from '../../hooks/account/useAthlete';
 import { describeTarget, getRaceTarget } from '../../lib/plan/raceTarget';
 import type { TrackedRaceView } from '../../lib/tracking/trackedRaceView';
 import { formatDuration } from '../../lib/units/duration';

@@ -1,8 +1,8 @@
 import { type ReactElement, useState } from 'react';
 import { XStack, YStack } from 'tamagui';
 
-import { useToday } from '../../hooks/useToday';
-import { useActiveRaces } from '../../hooks/useTrackedRaces';
+import { useToday } from '../../hooks/core/useToday';
+import { useActiveRaces } from '../../hooks/tracking/useTrackedRaces';
 import { toCalendarMonth } from '../../lib/dates/calendarDate';
 import { isRaceDay, SCHEDULE_ENTRY_LABELS } from '../../lib/plan/describeSchedule';
 import { findBlockOnDate } from '../../lib/plan/planBlocks';

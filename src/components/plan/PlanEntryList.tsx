@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 import { XStack, YStack } from 'tamagui';
 
-import { openTarget } from '../../hooks/navigation';
-import { useToday } from '../../hooks/useToday';
+import { openTarget } from '../../actions/navigation';
+import { useToday } from '../../hooks/core/useToday';
 import { describeScheduleEntry, isRaceDay } from '../../lib/plan/describeSchedule';
 import { countBlockDays } from '../../lib/plan/planBlocks';
 import type { ScheduleEntry } from '../../lib/plan/seasonSchedule';

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { YStack } from 'tamagui';
 
-import { useActiveRaces } from '../../hooks/useTrackedRaces';
+import { useActiveRaces } from '../../hooks/tracking/useTrackedRaces';
 import type { KeyRole, SeasonSchedule } from '../../lib/plan/seasonSchedule';
 import { hasCatalogChange } from '../../lib/tracking/trackedRaceView';
 import { formatCount } from '../../lib/units/decimal';

@@ -1,7 +1,7 @@
 import { type ReactElement, useState } from 'react';
 import { YStack } from 'tamagui';
 
-import { useTrackedRace } from '../../hooks/useTrackedRaces';
+import { useTrackedRace } from '../../hooks/tracking/useTrackedRaces';
 import type { SeasonSchedule } from '../../lib/plan/seasonSchedule';
 import { Divider } from '../ui/Divider';
 import { SegmentedControl } from '../ui/SegmentedControl';

@@ -1,9 +1,9 @@
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 
-import { useTier } from '../../hooks/useTier';
-import { useToday } from '../../hooks/useToday';
-import { useTrackedRaces } from '../../hooks/useTrackedRaces';
+import { useTier } from '../../hooks/billing/useTier';
+import { useToday } from '../../hooks/core/useToday';
+import { useTrackedRaces } from '../../hooks/tracking/useTrackedRaces';
 import { describeToday } from '../../lib/plan/describeSchedule';
 import { buildChosenSchedule } from '../../lib/plan/seasonSchedule';
 import { Badge } from '../ui/Badge';

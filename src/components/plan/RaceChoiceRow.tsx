@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 
-import { useUnitSystem } from '../../hooks/useAthlete';
-import { useToday } from '../../hooks/useToday';
+import { useUnitSystem } from '../../hooks/account/useAthlete';
+import { useToday } from '../../hooks/core/useToday';
 import { formatShortRaceDate } from '../../lib/dates/formatDate';
 import { SCHEDULE_ENTRY_LABELS } from '../../lib/plan/describeSchedule';
 import type { TrackedRaceView } from '../../lib/tracking/trackedRaceView';

@@ -2,8 +2,8 @@ import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { YStack } from 'tamagui';
 
-import { runTrackingAction } from '../../hooks/runTrackingAction';
-import { useActiveRaces } from '../../hooks/useTrackedRaces';
+import { runTrackingAction } from '../../actions/runTrackingAction';
+import { useActiveRaces } from '../../hooks/tracking/useTrackedRaces';
 import { findRoleView, type KeyRole } from '../../lib/plan/seasonSchedule';
 import { isUpcoming } from '../../lib/tracking/trackedRaceView';
 import { setRaceRole } from '../../store/trackingActions';

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { XStack, YStack } from 'tamagui';
 
 import type { Sport } from '../../api/schema.generated';
-import { useUnitSystem } from '../../hooks/useAthlete';
+import { useUnitSystem } from '../../hooks/account/useAthlete';
 import type { RaceTarget } from '../../lib/plan/raceTarget';
 import { formatPaceOrSpeed } from '../../lib/units/pace';
 import { Text } from '../ui/Text';

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { YStack } from 'tamagui';
 
 import type { Sport } from '../../api/schema.generated';
-import { useUnitSystem } from '../../hooks/useAthlete';
+import { useUnitSystem } from '../../hooks/account/useAthlete';
 import type { Split } from '../../lib/plan/splits';
 import { formatDuration } from '../../lib/units/duration';
 import { formatPaceOrSpeed } from '../../lib/units/pace';

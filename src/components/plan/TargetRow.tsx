@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 
-import { openTarget } from '../../hooks/navigation';
-import { useTier } from '../../hooks/useTier';
+import { openTarget } from '../../actions/navigation';
+import { useTier } from '../../hooks/billing/useTier';
 import { getRaceTarget } from '../../lib/plan/raceTarget';
 import { describeRangePosition } from '../../lib/results/describeResult';
 import { isUpcoming, type TrackedRaceView } from '../../lib/tracking/trackedRaceView';

@@ -1,7 +1,7 @@
 import { type ReactElement, useState } from 'react';
 import { YStack } from 'tamagui';
 
-import { useTier } from '../../hooks/useTier';
+import { useTier } from '../../hooks/billing/useTier';
 import { getRaceTarget } from '../../lib/plan/raceTarget';
 import type { TrackedRaceView } from '../../lib/tracking/trackedRaceView';
 import { formatDuration } from '../../lib/units/duration';

@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 import { useForm, useFormState, useWatch } from 'react-hook-form';
 
-import { runTrackingAction } from '../../hooks/runTrackingAction';
-import { useUnitSystem } from '../../hooks/useAthlete';
+import { runTrackingAction } from '../../actions/runTrackingAction';
+import { useUnitSystem } from '../../hooks/account/useAthlete';
 import { TARGET_TIME_FIELD } from '../../lib/forms/timeFields';
 import { describeTarget, getRaceTarget, parseTargetTime } from '../../lib/plan/raceTarget';
 import type { TrackedRaceView } from '../../lib/tracking/trackedRaceView';

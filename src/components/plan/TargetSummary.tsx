@@ -2,15 +2,15 @@ import type { ReactElement } from 'react';
 import { YStack } from 'tamagui';
 
 import type { Race } from '../../api/schema.generated';
-import { useUnitSystem } from '../../hooks/useAthlete';
+import { useUnitSystem } from '../../hooks/account/useAthlete';
 import { describeTarget, type RaceTarget } from '../../lib/plan/raceTarget';
 import { describeRangePosition } from '../../lib/results/describeResult';
 import { getRangePosition } from '../../lib/results/judgeResult';
 import { formatDuration, formatDurationRange } from '../../lib/units/duration';
 import { SummaryCard } from '../ui/Card';
-import { joinUnbroken } from '../ui/joinUnbroken';
 import { RangeBar } from '../ui/RangeBar';
 import { Text } from '../ui/Text';
+import { joinUnbroken } from '../ui/joinUnbroken';
 
 /** The target time against the predicted range. */
 export function TargetSummary({ race, target }: { race: Race; target: RaceTarget }): ReactElement {

@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 
-import { runTrackingAction } from '../../hooks/runTrackingAction';
-import { useRaceActions } from '../../hooks/useRaceActions';
-import { useToday } from '../../hooks/useToday';
+import { runTrackingAction } from '../../actions/runTrackingAction';
+import { useToday } from '../../hooks/core/useToday';
+import { useRaceActions } from '../../hooks/race/useRaceActions';
 import { formatWeekdayDate } from '../../lib/dates/formatDate';
 import type { TrackedRaceView } from '../../lib/tracking/trackedRaceView';
 import { acknowledgeDateChange, setRaceDate } from '../../store/trackingActions';

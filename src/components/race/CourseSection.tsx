@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
 import { XStack, YStack } from 'tamagui';
 
+import { openLink } from '../../actions/openLink';
 import type { RaceDetail, SurfaceKind } from '../../api/schema.generated';
-import { openLink } from '../../hooks/openLink';
-import { useAthlete } from '../../hooks/useAthlete';
+import { useAthlete } from '../../hooks/account/useAthlete';
 import { calculateDistanceKm, getHomePoint } from '../../lib/search/coordinates';
 import { formatSurfaceMix, listSurfaceShares, SURFACE_LABELS } from '../../lib/search/surface';
 import { formatWholeDistance } from '../../lib/units/quantity';

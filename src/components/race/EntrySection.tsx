@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 import { YStack } from 'tamagui';
 
+import { openLink } from '../../actions/openLink';
 import type { RaceDetail } from '../../api/schema.generated';
-import { openLink } from '../../hooks/openLink';
 import { Badge } from '../ui/Badge';
 import { Divider } from '../ui/Divider';
 import { ListRow } from '../ui/ListRow';

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 
-import { useFitnessProfile } from '../../hooks/useFitness';
+import { useFitnessProfile } from '../../hooks/fitness/useFitness';
 import { formatWeekRange } from '../../lib/dates/formatDate';
 import { listFitAdjustments, listReadinessTerms } from '../../lib/prediction/explainFit';
 import { Badge } from '../ui/Badge';

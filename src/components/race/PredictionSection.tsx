@@ -2,8 +2,8 @@ import { type ReactElement, useState } from 'react';
 import { YStack } from 'tamagui';
 
 import type { RaceDetail } from '../../api/schema.generated';
-import { useUnitSystem } from '../../hooks/useAthlete';
-import { useRacePrediction } from '../../hooks/useRacePrediction';
+import { useUnitSystem } from '../../hooks/account/useAthlete';
+import { useRacePrediction } from '../../hooks/race/useRacePrediction';
 import type { NumberTarget } from '../../lib/forms/numberForm';
 import { CUTOFF_WARNING } from '../../lib/prediction/predictionLabels';
 import { formatHoursAndMinutes, SECONDS_PER_MINUTE } from '../../lib/units/duration';

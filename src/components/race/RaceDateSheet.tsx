@@ -1,7 +1,7 @@
 import { type ReactElement, useState } from 'react';
 
-import { runTrackingAction } from '../../hooks/runTrackingAction';
-import { useToday } from '../../hooks/useToday';
+import { runTrackingAction } from '../../actions/runTrackingAction';
+import { useToday } from '../../hooks/core/useToday';
 import { formatRaceDate, formatWeekdayDate } from '../../lib/dates/formatDate';
 import type { TrackedRaceView } from '../../lib/tracking/trackedRaceView';
 import { setRaceDate } from '../../store/trackingActions';

@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 
 import type { RaceDetail } from '../../api/schema.generated';
-import { useRaceActions } from '../../hooks/useRaceActions';
-import { useTrackedRace } from '../../hooks/useTrackedRaces';
+import { useRaceActions } from '../../hooks/race/useRaceActions';
+import { useTrackedRace } from '../../hooks/tracking/useTrackedRaces';
 import { isOpenToTracking } from '../../lib/tracking/trackedRaceView';
 import { TargetRow } from '../plan/TargetRow';
 import { BackBar } from '../ui/BackBar';

@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 import { XStack } from 'tamagui';
 
-import type { RaceActions } from '../../hooks/useRaceActions';
-import { useHasJustChanged } from '../../hooks/useHasJustChanged';
+import type { RaceActions } from '../../hooks/race/useRaceActions';
+import { useHasJustChanged } from '../../hooks/ui/useHasJustChanged';
 import type { TrackedRace } from '../../lib/records';
 import { size } from '../../theme/tokens';
 import { Button } from '../ui/Button';

@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 
 import type { RaceDetail } from '../../api/schema.generated';
-import { useUnitSystem } from '../../hooks/useAthlete';
-import { useToday } from '../../hooks/useToday';
+import { useUnitSystem } from '../../hooks/account/useAthlete';
+import { useToday } from '../../hooks/core/useToday';
 import { formatRaceDate } from '../../lib/dates/formatDate';
 import { formatMinutesAndSeconds } from '../../lib/units/duration';
 import { formatQuantityParts } from '../../lib/units/quantity';

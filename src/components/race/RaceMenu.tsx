@@ -1,10 +1,10 @@
 import { type ReactElement, useState } from 'react';
 
 import type { RaceDetail } from '../../api/schema.generated';
-import { useUnitSystem } from '../../hooks/useAthlete';
-import type { RaceActions } from '../../hooks/useRaceActions';
-import { useRacePrediction } from '../../hooks/useRacePrediction';
-import { useToday } from '../../hooks/useToday';
+import { useUnitSystem } from '../../hooks/account/useAthlete';
+import { useToday } from '../../hooks/core/useToday';
+import type { RaceActions } from '../../hooks/race/useRaceActions';
+import { useRacePrediction } from '../../hooks/race/useRacePrediction';
 import { buildPredictionSubject, buildRaceSubject, type DisputeSubject } from '../../lib/disputes/raceSubjects';
 import type { TrackedRaceView } from '../../lib/tracking/trackedRaceView';
 import { DisputeSheet } from '../disputes/DisputeSheet';

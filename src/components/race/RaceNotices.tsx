@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { XStack, YStack } from 'tamagui';
 
 import type { RaceDetail } from '../../api/schema.generated';
-import { useToday } from '../../hooks/useToday';
+import { useToday } from '../../hooks/core/useToday';
 import { formatCountdown } from '../../lib/dates/formatDate';
 import type { TrackedRaceView } from '../../lib/tracking/trackedRaceView';
 import { ReadOnlyBanner } from '../billing/ReadOnlyBanner';

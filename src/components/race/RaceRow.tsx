@@ -2,9 +2,9 @@ import type { ReactElement } from 'react';
 import { XStack, YStack } from 'tamagui';
 
 import type { Race, UnitSystem } from '../../api/schema.generated';
-import { useUnitSystem } from '../../hooks/useAthlete';
-import { useOpenRace } from '../../hooks/useRaceDetail';
-import { useToday } from '../../hooks/useToday';
+import { useUnitSystem } from '../../hooks/account/useAthlete';
+import { useToday } from '../../hooks/core/useToday';
+import { useOpenRace } from '../../hooks/race/useRaceDetail';
 import { formatRaceDate, formatShortRaceDate } from '../../lib/dates/formatDate';
 import type { Prediction } from '../../lib/prediction/predictRace';
 import { FIT_LABELS, formatRowRange, getFitLevel, getRowWarning } from '../../lib/prediction/predictionLabels';

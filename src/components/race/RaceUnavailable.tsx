@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 import { YStack } from 'tamagui';
 
+import { goBack } from '../../actions/navigation';
 import { hasErrorCode, isConnectionError } from '../../api/ApiRequestError';
-import { goBack } from '../../hooks/navigation';
 import { EmptyState } from '../ui/EmptyState';
 import { Skeleton, SkeletonBlock } from '../ui/Skeleton';
 

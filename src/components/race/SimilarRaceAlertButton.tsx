@@ -1,7 +1,7 @@
 import { type ReactElement, useState } from 'react';
 
 import type { Race } from '../../api/schema.generated';
-import { useSearchContext } from '../../hooks/useSearchFilters';
+import { useSearchContext } from '../../hooks/search/useSearchFilters';
 import { type AlertDraft, buildRaceAlertDraft } from '../../lib/alerts/alertDraft';
 import { AlertSheet } from '../alerts/AlertSheet';
 import { IconButton } from '../ui/IconButton';

@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
 import { YStack } from 'tamagui';
 
-import { useUnitSystem } from '../../hooks/useAthlete';
-import { useOpenRace } from '../../hooks/useRaceDetail';
-import { useToday } from '../../hooks/useToday';
+import { useUnitSystem } from '../../hooks/account/useAthlete';
+import { useToday } from '../../hooks/core/useToday';
+import { useOpenRace } from '../../hooks/race/useRaceDetail';
 import { formatWeekdayDate } from '../../lib/dates/formatDate';
 import type { TrackedRaceView } from '../../lib/tracking/trackedRaceView';
 import { formatDuration, formatDurationRange } from '../../lib/units/duration';
@@ -11,8 +11,8 @@ import { formatDistance } from '../../lib/units/quantity';
 import { IconButton } from '../ui/IconButton';
 import { Text } from '../ui/Text';
 import { Touchable } from '../ui/Touchable';
-import { getResultBadge } from './getResultBadge';
 import { ResultSummary } from './ResultSummary';
+import { getResultBadge } from './getResultBadge';
 
 interface CompletedRaceRowProps {
   view: TrackedRaceView;

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 
-import { goBack } from '../../hooks/navigation';
+import { goBack } from '../../actions/navigation';
 import type { TrackRecord } from '../../lib/results/trackRecord';
 import { formatCount } from '../../lib/units/decimal';
 import { EmptyState } from '../ui/EmptyState';

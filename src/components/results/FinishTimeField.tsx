@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { type Control, useWatch } from 'react-hook-form';
 
-import { useUnitSystem } from '../../hooks/useAthlete';
+import { useUnitSystem } from '../../hooks/account/useAthlete';
 import type { ResultFormValues } from '../../lib/forms/resultForm';
 import { FINISH_TIME_FIELD } from '../../lib/forms/timeFields';
 import { describeRangePosition, suggestHours } from '../../lib/results/describeResult';

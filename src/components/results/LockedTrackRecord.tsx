@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 
-import { useActiveRaces, useCompletedRaces } from '../../hooks/useTrackedRaces';
-import { useTrackRecord } from '../../hooks/useTrackRecord';
+import { useTrackRecord } from '../../hooks/results/useTrackRecord';
+import { useActiveRaces, useCompletedRaces } from '../../hooks/tracking/useTrackedRaces';
 import { listRecentFinishes, MAX_RECENT_FINISH_COUNT } from '../../lib/results/recentFinishes';
 import { formatCount } from '../../lib/units/decimal';
 import { LockedPreview } from '../billing/LockedPreview';

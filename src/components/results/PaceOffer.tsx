@@ -1,10 +1,10 @@
 import type { ReactElement } from 'react';
 import { XStack, YStack } from 'tamagui';
 
-import { showUndoableSuccess } from '../../hooks/feedback';
-import { useUnitSystem } from '../../hooks/useAthlete';
-import { useEditEffect } from '../../hooks/useEditPreview';
-import { useFitnessProfile } from '../../hooks/useFitness';
+import { showUndoableSuccess } from '../../actions/feedback';
+import { useUnitSystem } from '../../hooks/account/useAthlete';
+import { useEditEffect } from '../../hooks/fitness/useEditPreview';
+import { useFitnessProfile } from '../../hooks/fitness/useFitness';
 import type { NumberEdit } from '../../lib/forms/numberForm';
 import type { PaceSuggestion } from '../../lib/results/paceSuggestion';
 import { formatPace, formatPaceWithUnit, getPaceUnit } from '../../lib/units/pace';

@@ -1,7 +1,7 @@
 import { type ReactElement, useState } from 'react';
 import { useController, useForm, useFormState } from 'react-hook-form';
 
-import { useToday } from '../../hooks/useToday';
+import { useToday } from '../../hooks/core/useToday';
 import { formatWeekdayDate } from '../../lib/dates/formatDate';
 import { buildResultFormValues, buildResultInput, type ResultInput } from '../../lib/forms/resultForm';
 import { MAX_NOTE_LENGTH } from '../../lib/forms/textFields';

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { XStack } from 'tamagui';
 
-import { useToday } from '../../hooks/useToday';
+import { useToday } from '../../hooks/core/useToday';
 import { countDaysBetween } from '../../lib/dates/calendarDate';
 import { formatDaysAgo } from '../../lib/dates/formatDate';
 import type { TrackedRaceView } from '../../lib/tracking/trackedRaceView';

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 
-import { type ResultEditorCallbacks, useResultEditor } from '../../hooks/useResultEditor';
+import { type ResultEditorCallbacks, useResultEditor } from '../../hooks/results/useResultEditor';
 import type { TrackedRaceView } from '../../lib/tracking/trackedRaceView';
 import { BottomSheet } from '../ui/BottomSheet';
 import { PaceOffer } from './PaceOffer';

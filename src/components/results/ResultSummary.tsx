@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { XStack, YStack } from 'tamagui';
 
 import type { Race, ResultData } from '../../api/schema.generated';
-import { useUnitSystem } from '../../hooks/useAthlete';
+import { useUnitSystem } from '../../hooks/account/useAthlete';
 import { describeRangePosition } from '../../lib/results/describeResult';
 import { formatDuration, formatDurationRange } from '../../lib/units/duration';
 import { formatPaceOrSpeed } from '../../lib/units/pace';

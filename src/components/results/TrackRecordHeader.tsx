@@ -2,8 +2,8 @@ import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { XStack, YStack } from 'tamagui';
 
-import { useTier } from '../../hooks/useTier';
-import { useTrackRecord } from '../../hooks/useTrackRecord';
+import { useTier } from '../../hooks/billing/useTier';
+import { useTrackRecord } from '../../hooks/results/useTrackRecord';
 import { formatHitRate, type TrackRecord } from '../../lib/results/trackRecord';
 import { Badge } from '../ui/Badge';
 import { SummaryCard } from '../ui/Card';

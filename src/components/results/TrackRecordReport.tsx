@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 
-import { useOpenRace } from '../../hooks/useRaceDetail';
-import { useCompletedRaces } from '../../hooks/useTrackedRaces';
-import { useTrackRecord } from '../../hooks/useTrackRecord';
+import { useOpenRace } from '../../hooks/race/useRaceDetail';
+import { useTrackRecord } from '../../hooks/results/useTrackRecord';
+import { useCompletedRaces } from '../../hooks/tracking/useTrackedRaces';
 import { describeRangePosition } from '../../lib/results/describeResult';
 import { listRecentFinishes } from '../../lib/results/recentFinishes';
 import { describeTendency, formatHitRate } from '../../lib/results/trackRecord';

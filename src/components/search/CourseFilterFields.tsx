@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 
 import type { DistanceBand, Sport, SurfaceKind } from '../../api/schema.generated';
-import { useUnitSystem } from '../../hooks/useAthlete';
+import { useUnitSystem } from '../../hooks/account/useAthlete';
 import { DISTANCE_BANDS_BY_SPORT, formatDistanceBandRange, getDistanceBandLabel } from '../../lib/search/distanceBands';
 import { listTravelLimitsKm } from '../../lib/search/searchFilters';
 import { SURFACE_KINDS, SURFACE_LABELS } from '../../lib/search/surface';

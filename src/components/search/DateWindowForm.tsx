@@ -1,7 +1,7 @@
 import { type ReactElement, useState } from 'react';
 import { XStack } from 'tamagui';
 
-import { useToday } from '../../hooks/useToday';
+import { useToday } from '../../hooks/core/useToday';
 import { addCalendarMonths } from '../../lib/dates/calendarDate';
 import { type DateSelection, describeSelection, extendSelection } from '../../lib/search/dateSelection';
 import type { SearchFilters } from '../../lib/search/searchFilters';

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { ScrollView } from 'react-native';
 
-import { useSearchContext } from '../../hooks/useSearchFilters';
+import { useSearchContext } from '../../hooks/search/useSearchFilters';
 import { SPORT_LABELS } from '../../lib/fitness/numberLabels';
 import { type FilterName, listActiveFilters, removeFilter } from '../../lib/search/activeFilters';
 import type { SearchFilters } from '../../lib/search/searchFilters';

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 
-import { useSearchContext } from '../../hooks/useSearchFilters';
+import { useSearchContext } from '../../hooks/search/useSearchFilters';
 import { changeSearchSport, getMaxTravelKm, type SearchFilters } from '../../lib/search/searchFilters';
 import { formatCount } from '../../lib/units/decimal';
 import { SportControl } from '../fitness/SportControl';

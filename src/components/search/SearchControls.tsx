@@ -1,8 +1,8 @@
 import { type ReactElement, useState } from 'react';
 import { YStack } from 'tamagui';
 
-import type { RaceSearch } from '../../hooks/useRaceSearch';
-import { useSearchContext } from '../../hooks/useSearchFilters';
+import type { RaceSearch } from '../../hooks/search/useRaceSearch';
+import { useSearchContext } from '../../hooks/search/useSearchFilters';
 import { MAX_QUERY_LENGTH, type SearchFilters } from '../../lib/search/searchFilters';
 import { SORT_ORDER_LABELS, type SortOrder } from '../../lib/search/searchRows';
 import { BottomSheet } from '../ui/BottomSheet';

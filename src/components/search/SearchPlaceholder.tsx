@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 
-import type { Action } from '../../hooks/feedback';
-import { type EmptySearchRemedy, type RaceSearch, useEmptySearchRemedy } from '../../hooks/useRaceSearch';
+import type { Action } from '../../actions/feedback';
+import { type EmptySearchRemedy, type RaceSearch, useEmptySearchRemedy } from '../../hooks/search/useRaceSearch';
 import { removeFilter } from '../../lib/search/activeFilters';
 import { changeSearchSport, type SearchFilters } from '../../lib/search/searchFilters';
 import { RaceRowsSkeleton } from '../race/RaceRowsSkeleton';

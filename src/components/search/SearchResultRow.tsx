@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { Theme } from 'tamagui';
 
-import { useTrackedRace } from '../../hooks/useTrackedRaces';
+import { useTrackedRace } from '../../hooks/tracking/useTrackedRaces';
 import type { SearchRow } from '../../lib/search/searchRows';
 import { RaceRow } from '../race/RaceRow';
 import { listTrackedRaceBadges } from '../tracking/listTrackedRaceBadges';

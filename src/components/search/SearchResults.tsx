@@ -1,8 +1,8 @@
 import { FlashList } from '@shopify/flash-list';
 import { type ReactElement, useState } from 'react';
 
-import { useRaceSearch } from '../../hooks/useRaceSearch';
-import { useSearchContext } from '../../hooks/useSearchFilters';
+import { useRaceSearch } from '../../hooks/search/useRaceSearch';
+import { useSearchContext } from '../../hooks/search/useSearchFilters';
 import { type AlertDraft, buildSearchAlertDraft } from '../../lib/alerts/alertDraft';
 import type { SearchFilters } from '../../lib/search/searchFilters';
 import type { SortOrder } from '../../lib/search/searchRows';

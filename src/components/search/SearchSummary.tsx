@@ -2,8 +2,8 @@ import type { ReactElement } from 'react';
 import { XStack, YStack } from 'tamagui';
 
 import type { Sport } from '../../api/schema.generated';
-import { useFitnessSummary } from '../../hooks/useFitness';
-import type { RaceSearch } from '../../hooks/useRaceSearch';
+import { useFitnessSummary } from '../../hooks/fitness/useFitness';
+import type { RaceSearch } from '../../hooks/search/useRaceSearch';
 import type { SortOrder } from '../../lib/search/searchRows';
 import { formatCount, formatDecimal } from '../../lib/units/decimal';
 import { MissingNumbersCard } from '../fitness/MissingNumbersCard';

@@ -1,8 +1,8 @@
 import { onlineManager, QueryCache, QueryClient, QueryClientProvider } from '@tanstack/react-query';
 import { type ReactElement, type ReactNode, useEffect, useState } from 'react';
 
-import { useIsOnline } from '../../hooks/useIsOnline';
-import { useSession } from '../../hooks/useSession';
+import { useSession } from '../../hooks/account/useSession';
+import { useIsOnline } from '../../hooks/core/useIsOnline';
 import { reportUnexpectedError } from '../../sync/runtimeServices';
 
 const STALE_TIME_MS = 60_000;

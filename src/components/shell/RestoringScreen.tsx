@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { YStack } from 'tamagui';
 
-import { useBackupStatus } from '../../hooks/useBackupStatus';
+import { useBackupStatus } from '../../hooks/account/useBackupStatus';
 import { syncNow } from '../../sync/scheduler';
 import { signOut } from '../../sync/session';
 import { EmptyState } from '../ui/EmptyState';

@@ -2,7 +2,7 @@ import { Stack, useSegments } from 'expo-router';
 import { hide as hideSplashScreen } from 'expo-splash-screen';
 import { type ReactElement, useEffect } from 'react';
 
-import { useSessionStatus } from '../../hooks/useSession';
+import { useSessionStatus } from '../../hooks/account/useSession';
 import { DoubleTapGuard } from '../ui/DoubleTapGuard';
 import { RestoringScreen } from './RestoringScreen';
 import { StorageErrorScreen } from './StorageErrorScreen';

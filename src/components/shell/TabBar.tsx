@@ -2,7 +2,7 @@ import type { Tabs } from 'expo-router/js-tabs';
 import type { ComponentProps, ReactElement } from 'react';
 import { XStack, YStack } from 'tamagui';
 
-import { useKeyboardHeight } from '../../hooks/useKeyboardHeight';
+import { useKeyboardHeight } from '../../hooks/ui/useKeyboardHeight';
 import { MAX_HEADING_FONT_SCALE, size } from '../../theme/tokens';
 import { Icon, type IconName } from '../ui/Icon';
 import { Text } from '../ui/Text';

@@ -2,7 +2,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { SafeAreaInsetsContext, useSafeAreaInsets } from 'react-native-safe-area-context';
 import { YStack } from 'tamagui';
 
-import { useHasWriteFailed } from '../../hooks/useBackupStatus';
+import { useHasWriteFailed } from '../../hooks/account/useBackupStatus';
 import { flushWrites } from '../../storage/writeQueue';
 import { space } from '../../theme/tokens';
 import { Banner } from '../ui/Banner';

@@ -1,7 +1,7 @@
 import { FlashList } from '@shopify/flash-list';
 import type { ReactElement } from 'react';
 
-import { useCompletedRaces } from '../../hooks/useTrackedRaces';
+import { useCompletedRaces } from '../../hooks/tracking/useTrackedRaces';
 import type { TrackedRaceView } from '../../lib/tracking/trackedRaceView';
 import { CompletedRaceRow } from '../results/CompletedRaceRow';
 import { TrackRecordHeader } from '../results/TrackRecordHeader';

@@ -2,8 +2,8 @@ import type { ReactElement } from 'react';
 import { Circle, Line } from 'react-native-svg';
 import { YStack } from 'tamagui';
 
-import { useUnitSystem } from '../../hooks/useAthlete';
-import { useToday } from '../../hooks/useToday';
+import { useUnitSystem } from '../../hooks/account/useAthlete';
+import { useToday } from '../../hooks/core/useToday';
 import { countDaysBetween } from '../../lib/dates/calendarDate';
 import { formatCountdown, formatShortDate } from '../../lib/dates/formatDate';
 import { isUpcoming, type TrackedRaceView } from '../../lib/tracking/trackedRaceView';

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 
-import { useTier } from '../../hooks/useTier';
-import { useActiveRaces } from '../../hooks/useTrackedRaces';
+import { useTier } from '../../hooks/billing/useTier';
+import { useActiveRaces } from '../../hooks/tracking/useTrackedRaces';
 import { FREE_TRACKED_RACE_LIMIT } from '../../lib/tracking/trackingLimit';
 import { Text } from '../ui/Text';
 

@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
 import { XStack, YStack } from 'tamagui';
 
-import { useUnitSystem } from '../../hooks/useAthlete';
-import { useOpenRace } from '../../hooks/useRaceDetail';
-import { useToday } from '../../hooks/useToday';
+import { useUnitSystem } from '../../hooks/account/useAthlete';
+import { useToday } from '../../hooks/core/useToday';
+import { useOpenRace } from '../../hooks/race/useRaceDetail';
 import { formatCountdown, formatRaceDate } from '../../lib/dates/formatDate';
 import { formatRowRange } from '../../lib/prediction/predictionLabels';
 import type { TrackedRaceView } from '../../lib/tracking/trackedRaceView';

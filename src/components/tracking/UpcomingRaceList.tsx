@@ -2,8 +2,8 @@ import { FlashList } from '@shopify/flash-list';
 import type { ReactElement } from 'react';
 import { YStack } from 'tamagui';
 
-import { openSearch } from '../../hooks/navigation';
-import { useActiveRaces, useNeedsRaceChoice } from '../../hooks/useTrackedRaces';
+import { openSearch } from '../../actions/navigation';
+import { useActiveRaces, useNeedsRaceChoice } from '../../hooks/tracking/useTrackedRaces';
 import {
   hasCatalogChange,
   isUpcoming,

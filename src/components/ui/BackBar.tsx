@@ -1,7 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
 import { XStack } from 'tamagui';
 
-import { goBack } from '../../hooks/navigation';
+import { goBack } from '../../actions/navigation';
 import { IconButton } from './IconButton';
 
 interface BackBarProps {

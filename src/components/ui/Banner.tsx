@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 import { XStack, YStack } from 'tamagui';
 
-import type { Action } from '../../hooks/feedback';
-import { useAnnouncement } from '../../hooks/useAnnouncement';
+import type { Action } from '../../actions/feedback';
+import { useAnnouncement } from '../../hooks/ui/useAnnouncement';
 import { type Tone, toneColors } from '../../theme/palettes';
 import { space } from '../../theme/tokens';
 import { Icon, type IconName } from './Icon';

@@ -4,9 +4,9 @@ import { createContext, type ReactElement, type ReactNode, useEffect, useState }
 import { Keyboard, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { useAndroidBack } from '../../hooks/useAndroidBack';
-import { useHasJustChanged } from '../../hooks/useHasJustChanged';
-import { useKeyboardHeight } from '../../hooks/useKeyboardHeight';
+import { useAndroidBack } from '../../hooks/ui/useAndroidBack';
+import { useHasJustChanged } from '../../hooks/ui/useHasJustChanged';
+import { useKeyboardHeight } from '../../hooks/ui/useKeyboardHeight';
 import { ANIMATION_DURATION_MS, space } from '../../theme/tokens';
 import { DoubleTapGuard } from './DoubleTapGuard';
 import { countOpenSheet } from './SheetBackdrop';

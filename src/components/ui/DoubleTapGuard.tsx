@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { useHasJustChanged } from '../../hooks/useHasJustChanged';
+import { useHasJustChanged } from '../../hooks/ui/useHasJustChanged';
 
 /** Covers its parent briefly after `contentKey` changes, so that a double tap does not also press the new content. */
 export function DoubleTapGuard({ contentKey }: { contentKey: unknown }): ReactElement | null {

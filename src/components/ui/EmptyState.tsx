@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { YStack } from 'tamagui';
 
-import type { Action } from '../../hooks/feedback';
+import type { Action } from '../../actions/feedback';
 import type { Tone } from '../../theme/palettes';
 import { Button } from './Button';
 import type { IconName } from './Icon';

@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 
 import { isConnectionError } from '../../api/ApiRequestError';
-import { useIsOnline } from '../../hooks/useIsOnline';
-import type { Refresh } from '../../hooks/useRefresh';
+import { useIsOnline } from '../../hooks/core/useIsOnline';
+import type { Refresh } from '../../hooks/core/useRefresh';
 import { Banner } from './Banner';
 
 interface RefreshNoticeProps {

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import Svg, { Circle } from 'react-native-svg';
 import { YStack } from 'tamagui';
 
-import { useAnimatedValue } from '../../hooks/useAnimatedValue';
+import { useAnimatedValue } from '../../hooks/ui/useAnimatedValue';
 import type { ColorRole } from '../../theme/palettes';
 import { usePalette } from '../../theme/usePalette';
 import { Text } from './Text';

@@ -3,8 +3,8 @@ import { ScrollView } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { YStack } from 'tamagui';
 
-import { useKeyboardHeight } from '../../hooks/useKeyboardHeight';
-import { useScrollToFocusedInput } from '../../hooks/useScrollToFocusedInput';
+import { useKeyboardHeight } from '../../hooks/ui/useKeyboardHeight';
+import { useScrollToFocusedInput } from '../../hooks/ui/useScrollToFocusedInput';
 import { space } from '../../theme/tokens';
 
 interface ScreenProps {

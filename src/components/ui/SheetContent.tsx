@@ -2,8 +2,8 @@ import { Sheet } from '@tamagui/sheet';
 import { type ReactElement, type ReactNode, use, useEffect, useLayoutEffect } from 'react';
 import { XStack, YStack } from 'tamagui';
 
-import { useAnnouncement } from '../../hooks/useAnnouncement';
-import { useScrollToFocusedInput } from '../../hooks/useScrollToFocusedInput';
+import { useAnnouncement } from '../../hooks/ui/useAnnouncement';
+import { useScrollToFocusedInput } from '../../hooks/ui/useScrollToFocusedInput';
 import { SheetControlsContext } from './BottomSheet';
 import { Button } from './Button';
 import { IconButton } from './IconButton';

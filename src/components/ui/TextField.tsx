@@ -3,7 +3,7 @@ import { TextInput, type TextInputProps } from 'react-native';
 import MaskInput, { type Mask } from 'react-native-mask-input';
 import { XStack, YStack } from 'tamagui';
 
-import { useAnnouncement } from '../../hooks/useAnnouncement';
+import { useAnnouncement } from '../../hooks/ui/useAnnouncement';
 import { fontFamilies, MAX_HEADING_FONT_SCALE, size, space, textStyles } from '../../theme/tokens';
 import { usePalette } from '../../theme/usePalette';
 import { FieldLabel } from './FieldLabel';

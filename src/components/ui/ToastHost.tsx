@@ -4,8 +4,8 @@ import type { ReactElement } from 'react';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Theme, XStack } from 'tamagui';
 
-import type { ToastData } from '../../hooks/feedback';
-import { useKeyboardHeight } from '../../hooks/useKeyboardHeight';
+import type { ToastData } from '../../actions/feedback';
+import { useKeyboardHeight } from '../../hooks/ui/useKeyboardHeight';
 import { size, space } from '../../theme/tokens';
 import { Icon } from './Icon';
 import { Text } from './Text';

@@ -1,8 +1,8 @@
 import { type ReactElement, useState } from 'react';
 
-import { showUndoableSuccess } from '../../../hooks/feedback';
-import { useUnitSystem } from '../../../hooks/useAthlete';
-import { useToday } from '../../../hooks/useToday';
+import { showUndoableSuccess } from '../../../actions/feedback';
+import { useUnitSystem } from '../../../hooks/account/useAthlete';
+import { useToday } from '../../../hooks/core/useToday';
 import type { DisputeSubject } from '../../../lib/disputes/raceSubjects';
 import { describeEntry } from '../../../lib/fitness/describeEntry';
 import { getNumberLabel } from '../../../lib/fitness/numberLabels';

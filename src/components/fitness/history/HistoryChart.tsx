@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 
 import type { FitnessNumberKind } from '../../../api/schema.generated';
-import { useUnitSystem } from '../../../hooks/useAthlete';
-import { useToday } from '../../../hooks/useToday';
+import { useUnitSystem } from '../../../hooks/account/useAthlete';
+import { useToday } from '../../../hooks/core/useToday';
 import { countDaysBetween } from '../../../lib/dates/calendarDate';
 import { formatShortDate } from '../../../lib/dates/formatDate';
 import { isDistanceKind } from '../../../lib/fitness/currentNumbers';

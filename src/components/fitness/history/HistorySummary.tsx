@@ -2,8 +2,8 @@ import { type ReactElement, useState } from 'react';
 import { YStack } from 'tamagui';
 
 import type { FitnessNumberKind } from '../../../api/schema.generated';
-import { useUnitSystem } from '../../../hooks/useAthlete';
-import { useToday } from '../../../hooks/useToday';
+import { useUnitSystem } from '../../../hooks/account/useAthlete';
+import { useToday } from '../../../hooks/core/useToday';
 import { addCalendarMonths } from '../../../lib/dates/calendarDate';
 import { formatLastUpdated, formatWeekRange } from '../../../lib/dates/formatDate';
 import { buildHistorySeries, type HistoryRow } from '../../../lib/fitness/numberHistory';

@@ -1,9 +1,9 @@
 import { FlashList } from '@shopify/flash-list';
 import { type ReactElement, useState } from 'react';
 
-import { useUnitSystem } from '../../../hooks/useAthlete';
-import { useFitnessNumbers } from '../../../hooks/useFitness';
-import { useToday } from '../../../hooks/useToday';
+import { useUnitSystem } from '../../../hooks/account/useAthlete';
+import { useToday } from '../../../hooks/core/useToday';
+import { useFitnessNumbers } from '../../../hooks/fitness/useFitness';
 import { listNumberHistory } from '../../../lib/fitness/currentNumbers';
 import { describeEntry } from '../../../lib/fitness/describeEntry';
 import { describeNumber } from '../../../lib/fitness/numberDescriptions';

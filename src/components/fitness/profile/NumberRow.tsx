@@ -3,9 +3,9 @@ import type { ReactElement } from 'react';
 import { XStack, YStack } from 'tamagui';
 
 import type { FitnessNumberKind } from '../../../api/schema.generated';
-import { useUnitSystem } from '../../../hooks/useAthlete';
-import { useFitnessNumbers } from '../../../hooks/useFitness';
-import { useToday } from '../../../hooks/useToday';
+import { useUnitSystem } from '../../../hooks/account/useAthlete';
+import { useToday } from '../../../hooks/core/useToday';
+import { useFitnessNumbers } from '../../../hooks/fitness/useFitness';
 import { formatLastUpdated } from '../../../lib/dates/formatDate';
 import { listNumberHistory } from '../../../lib/fitness/currentNumbers';
 import { findPreviousValue } from '../../../lib/fitness/numberHistory';

@@ -2,8 +2,8 @@ import { type ReactElement, useState } from 'react';
 import { YStack } from 'tamagui';
 
 import type { Sport } from '../../../api/schema.generated';
-import { useAthlete } from '../../../hooks/useAthlete';
-import { useFitnessProfile } from '../../../hooks/useFitness';
+import { useAthlete } from '../../../hooks/account/useAthlete';
+import { useFitnessProfile } from '../../../hooks/fitness/useFitness';
 import { shouldOfferStillCorrect } from '../../../lib/fitness/trainingPrompts';
 import type { NumberTarget } from '../../../lib/forms/numberForm';
 import { Divider } from '../../ui/Divider';
@@ -12,10 +12,10 @@ import { MissingNumbersCard } from '../MissingNumbersCard';
 import { NumberSheet } from '../NumberSheet';
 import { SportControl } from '../SportControl';
 import { StillCorrectBanner } from '../StillCorrectBanner';
-import { listProfileStats } from './listProfileStats';
 import { PaceSection } from './PaceSection';
 import { PowerSection } from './PowerSection';
 import { TrainingSection } from './TrainingSection';
+import { listProfileStats } from './listProfileStats';
 
 /** The numbers of one sport, with a switch that shows the other and leaves the athlete's main sport as it is. */
 export function SportNumbers(): ReactElement {

@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 import { YStack } from 'tamagui';
 
-import { useUnitSystem } from '../../../hooks/useAthlete';
-import { useToday } from '../../../hooks/useToday';
+import { useUnitSystem } from '../../../hooks/account/useAthlete';
+import { useToday } from '../../../hooks/core/useToday';
 import { formatWeekRange } from '../../../lib/dates/formatDate';
 import { getLastCompletedWeekStart } from '../../../lib/dates/weeks';
 import { describeAverage } from '../../../lib/fitness/numberDescriptions';

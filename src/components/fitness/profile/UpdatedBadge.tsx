@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 
-import { useToday } from '../../../hooks/useToday';
+import { useToday } from '../../../hooks/core/useToday';
 import { countDaysSince } from '../../../lib/dates/calendarDate';
 import { formatLastUpdated } from '../../../lib/dates/formatDate';
 import { MAX_FRESH_AGE_DAYS } from '../../../lib/prediction/modelParameters';

@@ -1,6 +1,0 @@
-import { buildTrackRecord, type TrackRecord } from '../lib/results/trackRecord';
-import { useCompletedRaces } from './useTrackedRaces';
-
-export function useTrackRecord(): TrackRecord {
-  return buildTrackRecord(useCompletedRaces().flatMap((view) => view.result ?? []));
-}
