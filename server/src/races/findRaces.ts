@@ -5,7 +5,7 @@ import { runTransaction, type Database, type Queryable } from '../database/Datab
 import { raceColumns, toRace, type RaceRow } from './raceRows.js';
 import type { Race } from './raceSchemas.js';
 import { races } from './tables.js';
-import { buildExactCondition, buildFuzzyCondition, splitIntoTokens } from './textConditions.js';
+import { buildExactCondition, listFuzzyConditions, splitIntoTokens } from './textConditions.js';
 
 const MIN_WORD_SIMILARITY = 0.4;
 
@@ -54,6 +54,10 @@ export async function findRacesByText(database: Database, text: string, selectio
     await transaction.execute(
       sql`SELECT set_config('pg_trgm.word_similarity_threshold', ${MIN_WORD_SIMILARITY}, true)`,
     );
-    return findRaces(transaction, { ...selection, where: and(selection.where, ...tokens.map(buildFuzzyCondition)) });
+    for (const condition of listFuzzyConditions(tokens)) {
+      const matches = await findRaces(transaction, { ...selection, where: and(selection.where, condition) });
+      if (matches.length > 0) return matches;
+    }
+    return [];
   });
 }

@@ -72,15 +72,26 @@ function listTranspositions(token: string): string[] {
 }
 
 /** Also matches typos. The `<%` operator takes its threshold from `pg_trgm.word_similarity_threshold`. */
-export function buildFuzzyCondition(token: string): SQL | undefined {
-  const exactCondition = buildExactCondition(token);
-  if (!FUZZY_TOKEN_PATTERN.test(token)) return exactCondition;
+function buildFuzzyCondition(token: string, isTypoPossible?: SQL): SQL | undefined {
+  if (!FUZZY_TOKEN_PATTERN.test(token)) return buildExactCondition(token);
 
-  // A word that the catalog contains is no typo: "manchester" must not match "Chester".
-  const isUnknownWord = sql`NOT EXISTS (SELECT FROM ${races} WHERE ${exactCondition})`;
-  const isSimilar = sql`normalize_search_text(${token}) <% ${races.searchText}`;
-  return or(
-    exactCondition,
-    and(isUnknownWord, or(isSimilar, ...listTranspositions(token).map(buildSubstringCondition))),
+  const isSimilar = or(
+    sql`normalize_search_text(${token}) <% ${races.searchText}`,
+    ...listTranspositions(token).map(buildSubstringCondition),
   );
+  return or(buildExactCondition(token), and(isTypoPossible, isSimilar));
+}
+
+function buildUnknownCondition(tokens: string[]): SQL {
+  return sql`NOT EXISTS (SELECT FROM ${races} WHERE ${and(...tokens.map(buildExactCondition))})`;
+}
+
+/** The conditions to try in turn when `tokens` match nothing exactly. */
+export function listFuzzyConditions(tokens: string[]): (SQL | undefined)[] {
+  return [
+    // Only words that no race contains are typos, so "manchester marthon" does not match "Chester Marathon".
+    and(...tokens.map((token) => buildFuzzyCondition(token, buildUnknownCondition([token])))),
+    // Any word is a typo ("tokyo maraton"), unless the text names a race that a filter excludes.
+    and(buildUnknownCondition(tokens), ...tokens.map((token) => buildFuzzyCondition(token))),
+  ];
 }

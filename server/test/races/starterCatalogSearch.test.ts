@@ -42,6 +42,7 @@ it.each([
   ['giulietta and romeo', ['Giulietta & Romeo Half Marathon']],
   ['utmb', ['Ultra-Trail du Mont-Blanc']],
   ['manchester marthon', ['Manchester Marathon']],
+  ['TOKYO maraton', ['Tokyo Marathon']],
   ['lodnon winter', ['London Winter Run']],
   ['100%', []],
 ])('answers %j with %j', async (query, expected) => {
