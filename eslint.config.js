@@ -81,7 +81,12 @@ module.exports = defineConfig([
   {
     files: ['src/**/*.{ts,tsx}'],
     ignores: TEST_FILES,
-    rules: { 'no-restricted-syntax': ['error', ...previewBranchSelectors] },
+    rules: {
+      'no-restricted-syntax': ['error', ...previewBranchSelectors],
+      // React Compiler silently skips a component that it cannot compile.
+      'react-hooks/invariant': 'error',
+      'react-hooks/todo': 'error',
+    },
   },
   {
     files: ['src/lib/**/*.ts'],

@@ -1,5 +1,7 @@
 import { router } from 'expo-router';
 
+import type { FitnessNumberKind, Sport } from '../api/schema.generated';
+
 /** Goes back, or to the first screen when a link opened this one. */
 export function goBack(): void {
   if (router.canGoBack()) router.back();
@@ -12,6 +14,10 @@ export function openSearch(): void {
 
 export function openRaceDetail(raceId: string): void {
   router.navigate({ pathname: '/race/[raceId]', params: { raceId } });
+}
+
+export function openNumberHistory(kind: FitnessNumberKind, sport: Sport): void {
+  router.navigate({ pathname: '/number/[kind]', params: { kind, sport } });
 }
 
 export function openTarget(raceId: string): void {

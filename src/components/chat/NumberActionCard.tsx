@@ -1,7 +1,7 @@
-import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { XStack, YStack } from 'tamagui';
 
+import { openNumberHistory } from '../../actions/navigation';
 import { useUnitSystem } from '../../hooks/account/useAthlete';
 import { useEditEffect } from '../../hooks/fitness/useEditPreview';
 import { useFitnessProfile } from '../../hooks/fitness/useFitness';
@@ -40,7 +40,7 @@ export function NumberActionCard({ message, number }: { message: ChatMessage; nu
   const label = weekStart ? `Weekly ${sport} distance, ${formatWeekRange(weekStart)}` : getNumberLabel(kind, sport);
   const newValue = formatNumberValue(kind, value, unitSystem);
 
-  const openHistory = (): void => router.navigate({ pathname: '/number/[kind]', params: { kind, sport } });
+  const openHistory = (): void => openNumberHistory(kind, sport);
   const settledProps = { title: label, link: { open: openHistory, settledAt: message.updatedAt } };
   if (message.confirmed) return <SettledCard {...settledProps} outcome="confirmed" status={`Set to ${newValue}`} />;
   if (message.confirmed === false) {

@@ -23,11 +23,15 @@ function describeEntry({ race, range, finishSec }: FinishChartEntry): string {
   return `${race.name}: ${finishSec === undefined ? 'No result yet' : describeRangePosition(finishSec, range)}`;
 }
 
+function calculateAxisExtent(entries: FinishChartEntry[]): number {
+  const deviations = entries.map(({ range, finishSec = range.midSec }) => Math.abs(finishSec / range.midSec - 1));
+  return Math.min(AXIS_EXTENT.max, Math.max(AXIS_EXTENT.min, ...deviations));
+}
+
 /** Each finish as a dot on its predicted range, scaled to the middle of that range. `entries` are oldest first. */
 export function FinishChart({ entries }: { entries: FinishChartEntry[] }): ReactElement {
   const palette = usePalette();
-  const deviations = entries.map(({ range, finishSec }) => Math.abs((finishSec ?? range.midSec) / range.midSec - 1));
-  const extent = Math.min(AXIS_EXTENT.max, Math.max(AXIS_EXTENT.min, ...deviations));
+  const extent = calculateAxisExtent(entries);
 
   function drawEntry({ race, range, finishSec }: FinishChartEntry, x: number): ReactElement {
     const getY = (seconds: number): number => {

@@ -1,7 +1,7 @@
-import { getWeekStart, listCompletedWeekStarts } from './weeks';
+import { getLastCompletedWeekStart, listCompletedWeekStarts } from './weeks';
 
-it('puts Sunday 10 January in the week of 4 January', () => {
-  expect(getWeekStart('2027-01-10')).toBe('2027-01-04');
+it('counts a Sunday as part of the current week', () => {
+  expect(getLastCompletedWeekStart('2027-01-10')).toBe('2026-12-28');
 });
 
 it('lists the last four completed weeks on a Monday', () => {

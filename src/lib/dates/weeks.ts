@@ -6,7 +6,7 @@ import { addCalendarDays, toCalendarDate } from './calendarDate';
 const DAYS_PER_WEEK = 7;
 
 /** The Monday of the week that contains `date`. */
-export function getWeekStart(date: string): string {
+function getWeekStart(date: string): string {
   return toCalendarDate(startOfISOWeek(parseISO(date)));
 }
 

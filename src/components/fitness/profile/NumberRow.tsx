@@ -1,7 +1,7 @@
-import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { XStack, YStack } from 'tamagui';
 
+import { openNumberHistory } from '../../../actions/navigation';
 import type { FitnessNumberKind } from '../../../api/schema.generated';
 import { useUnitSystem } from '../../../hooks/account/useAthlete';
 import { useToday } from '../../../hooks/core/useToday';
@@ -63,7 +63,7 @@ export function NumberRow({ profile, kind, note, valueNote, onEdit }: NumberRowP
     <XStack borderTopWidth={1} borderColor="divider">
       <Touchable
         aria-label={[`${label} history`, ...captions].join(', ')}
-        onPress={() => router.navigate({ pathname: '/number/[kind]', params: { kind, sport } })}
+        onPress={() => openNumberHistory(kind, sport)}
         style={{ flex: 1, paddingLeft: space.gutter, paddingVertical: space.md }}
       >
         <XStack alignItems="center" gap="xxs">
