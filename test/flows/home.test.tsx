@@ -25,7 +25,7 @@ it('recalculates the goal’s readiness when a training number is edited', async
     trackedRaces: [{ name: 'Spring Half', isGoal: true }],
   });
 
-  await press(/^Longest run, 8 of 16/);
+  await press(/^Longest run, 8 of 15\.9 km/);
   await enterText(/^Longest run$/, '12');
   await press('Save');
 
