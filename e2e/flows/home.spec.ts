@@ -2,6 +2,7 @@ import { buildReadinessRecords } from '../../test/support/raceRecords';
 import { buildRunNumbers } from '../../test/support/seedAccount';
 import { openAppWith, setOffline } from '../support/app';
 import { openSheet } from '../support/controls';
+import { logResult } from '../support/results';
 import { expect, test } from '../support/test';
 
 const SPRING_HALF_GOAL = { name: 'Spring Half', isGoal: true };
@@ -34,6 +35,16 @@ test('a weekly average just short of the target is not called covered', async ({
   await openAppWith(page, { numbers: buildRunNumbers({ weeklyKm: 31.5 }), trackedRaces: [SPRING_HALF_GOAL] });
 
   await expect(page.getByRole('button', { name: 'Weekly distance, 31.5 of 31.7 km, Nearly there' })).toBeVisible();
+});
+
+test('shows the recovery after the last race has its result', async ({ page }) => {
+  await page.clock.install();
+  await openAppWith(page, { tier: 'season', trackedRaces: [{ name: 'Race Day 10K', role: 'peak' }] });
+  await logResult(page, '5030', 7);
+
+  await page.clock.fastForward('24:00:00');
+
+  await expect(page.getByRole('button', { name: /^Season plan, Recovery · 3 days left/ })).toBeVisible();
 });
 
 test('a suggested race opens its detail', async ({ page }) => {

@@ -1,3 +1,4 @@
+import { toast } from '@tamagui/toast';
 import { router } from 'expo-router';
 
 export type PaywallReason = 'raceLimit' | 'alertLimit' | 'plan' | 'target' | 'trackRecord' | 'upgrade';
@@ -6,6 +7,8 @@ let pendingAction: (() => void) | undefined;
 
 /** Opens the Paywall. `onSubscribed` completes the action that the free tier refused. */
 export function openPaywall(reason: PaywallReason, onSubscribed?: () => void): void {
+  // The toast of an earlier action would read as the success of the refused one.
+  toast.dismiss();
   pendingAction = onSubscribed;
   router.navigate({ pathname: '/paywall', params: { reason } });
 }

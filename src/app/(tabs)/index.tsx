@@ -10,6 +10,7 @@ import { RacePrompts } from '../../components/home/RacePrompts';
 import { ReadinessTargets } from '../../components/home/ReadinessTargets';
 import { SuggestedRaces } from '../../components/home/SuggestedRaces';
 import { TrackedRaceSection } from '../../components/home/TrackedRaceSection';
+import { PlanSummaryRow } from '../../components/plan/PlanSummaryRow';
 import { ResultSheet } from '../../components/results/ResultSheet';
 import { Screen } from '../../components/ui/Screen';
 import { ScreenHeader } from '../../components/ui/ScreenHeader';
@@ -41,6 +42,7 @@ export default function HomeRoute(): ReactElement {
         <ReadinessTargets race={featuredView.race} fitness={featuredView.fitness} />
       )}
       {activeViews.length > 0 && <TrackedRaceSection views={activeViews} />}
+      {activeViews.length === 0 && !isFirstRace && <PlanSummaryRow />}
       {!activeViews.some(isUpcoming) && <SuggestedRaces />}
       <ResultSheet view={resultView} onClose={() => setResultView(undefined)} />
     </Screen>

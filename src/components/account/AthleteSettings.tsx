@@ -1,7 +1,7 @@
 import { type ReactElement, type ReactNode, useState } from 'react';
 import { YStack } from 'tamagui';
 
-import { showUndoableSuccess } from '../../actions/feedback';
+import { saveHome } from '../../actions/saveHome';
 import { useAthlete } from '../../hooks/account/useAthlete';
 import { updateAthlete } from '../../store/athleteStore';
 import { MassRow } from '../fitness/MassRow';
@@ -11,7 +11,7 @@ import { UnitControl } from '../fitness/UnitControl';
 import { ListRow } from '../ui/ListRow';
 import { Text } from '../ui/Text';
 import { FieldMessage } from '../ui/TextField';
-import { type Home, HomeSheet } from './HomeSheet';
+import { HomeSheet } from './HomeSheet';
 
 const UNIT_HINTS = {
   metric: 'Climbing in metres, mass in kilograms.',
@@ -20,15 +20,9 @@ const UNIT_HINTS = {
 
 export function AthleteSettings(): ReactElement {
   const athlete = useAthlete();
-  const { sport, unitSystem, homeLat, homeLon, homeCity } = athlete;
+  const { sport, unitSystem, homeCity } = athlete;
   const [openSheet, setOpenSheet] = useState<'mass' | 'home'>();
   const closeSheet = (): void => setOpenSheet(undefined);
-
-  function saveHome(home: Home): void {
-    updateAthlete(home);
-    const message = home.homeCity ? `Home is now ${home.homeCity}` : 'Home removed';
-    showUndoableSuccess(message, () => updateAthlete({ homeLat, homeLon, homeCity }));
-  }
 
   return (
     <>

@@ -15,8 +15,8 @@ const NEGATIVE_BAR_STEP = 14;
 export function SplitChart({ sport, target }: { sport: Sport; target: RaceTarget }): ReactElement {
   const unitSystem = useUnitSystem();
   const step = target.strategy === 'negative' ? NEGATIVE_BAR_STEP : 0;
-  const paces = target.splits.map(({ distanceKm, durationSec }) =>
-    formatPaceOrSpeed({ sport, distanceKm }, durationSec, unitSystem),
+  const paces = target.splits.map(({ distanceKm, unroundedSec }) =>
+    formatPaceOrSpeed({ sport, distanceKm }, unroundedSec, unitSystem),
   );
   return (
     <XStack accessible role="img" aria-label={`By third: ${paces.join(', ')}`} gap="xs">

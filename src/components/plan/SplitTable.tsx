@@ -17,12 +17,12 @@ export function SplitTable({ sport, splits }: { sport: Sport; splits: Split[] })
   const unitSystem = useUnitSystem();
   return (
     <YStack>
-      {splits.map(({ distanceKm, durationSec, endKm, elapsedSec }, index) => (
+      {splits.map(({ distanceKm, durationSec, unroundedSec, endKm, elapsedSec }, index) => (
         <ListRow
           key={endKm}
           title={`${THIRD_NAMES[index]} third`}
           titleVariant="heading"
-          caption={`${formatDuration(durationSec)} at ${formatPaceOrSpeed({ sport, distanceKm }, durationSec, unitSystem)}`}
+          caption={`${formatDuration(durationSec)} at ${formatPaceOrSpeed({ sport, distanceKm }, unroundedSec, unitSystem)}`}
           trailing={
             <YStack alignItems="flex-end">
               <Text variant="heading">{formatDuration(elapsedSec)}</Text>

@@ -5,6 +5,7 @@ import { openLink } from '../../actions/openLink';
 import type { RaceDetail, SurfaceKind } from '../../api/schema.generated';
 import { useAthlete } from '../../hooks/account/useAthlete';
 import { calculateDistanceKm, getHomePoint } from '../../lib/search/coordinates';
+import { formatRaceLocation } from '../../lib/search/raceLocation';
 import { formatSurfaceMix, listSurfaceShares, SURFACE_LABELS } from '../../lib/search/surface';
 import { formatWholeDistance } from '../../lib/units/quantity';
 import { useServices } from '../../services/ServicesContext';
@@ -28,7 +29,7 @@ export function CourseSection({ race }: { race: RaceDetail }): ReactElement {
   const shares = listSurfaceShares(race.surface);
   const home = getHomePoint(athlete);
   const travel = home && `${formatWholeDistance(calculateDistanceKm(home, race), athlete.unitSystem)} from home`;
-  const location = [race.city, race.countryCode].filter(Boolean).join(', ') || `${lat.toFixed(2)}, ${lon.toFixed(2)}`;
+  const location = formatRaceLocation(race) ?? `${lat.toFixed(2)}, ${lon.toFixed(2)}`;
 
   return (
     <>

@@ -22,6 +22,7 @@ export function RaceDetailScreen({ catalogRace }: { catalogRace: RaceDetail }): 
   const race = view?.race ?? catalogRace;
   const activeRace = view?.isActive ? view.trackedRace : undefined;
   const isOpenToChanges = isOpenToTracking(race, view);
+  const isUnscored = view?.result !== undefined && view.prediction === undefined;
   const canRegister = isOpenToChanges && activeRace?.status !== 'registered';
 
   const barActions = (
@@ -35,9 +36,9 @@ export function RaceDetailScreen({ catalogRace }: { catalogRace: RaceDetail }): 
       header={<BackBar actions={barActions} />}
       footer={isOpenToChanges && <RaceFooter trackedRace={activeRace} actions={actions} />}
     >
-      <RaceHeader race={race} />
+      <RaceHeader race={view?.result ? { ...race, isEstimated: false } : race} />
       <RaceNotices race={race} view={view} />
-      <PredictionSection race={race} />
+      {!isUnscored && <PredictionSection race={race} />}
       {view && <TargetRow view={view} />}
       <CourseSection race={race} />
       {!race.isCancelled && !view?.result && (

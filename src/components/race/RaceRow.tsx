@@ -8,6 +8,7 @@ import { useOpenRace } from '../../hooks/race/useRaceDetail';
 import { formatRaceDate, formatShortRaceDate } from '../../lib/dates/formatDate';
 import type { Prediction } from '../../lib/prediction/predictRace';
 import { FIT_LABELS, formatRowRange, getFitLevel, getRowWarning } from '../../lib/prediction/predictionLabels';
+import { formatRaceLocation } from '../../lib/search/raceLocation';
 import { formatDistance, formatElevation, formatWholeDistance } from '../../lib/units/quantity';
 import type { BadgeProps } from '../ui/Badge';
 import { Text } from '../ui/Text';
@@ -48,7 +49,7 @@ export function RaceRow({ race, prediction, travelKm, badge }: RaceRowProps): Re
 
   const distance = formatDistance(race.distanceKm, unitSystem);
   const gain = formatElevation(race.gainM, unitSystem);
-  const location = travelKm === undefined ? race.city : describeTravel(travelKm, unitSystem);
+  const location = travelKm === undefined ? formatRaceLocation(race) : describeTravel(travelKm, unitSystem);
   const range = formatRowRange(prediction);
   const badges = listBadges(prediction, badge);
   const facts = [formatShortRaceDate(race, today), distance, `↑ ${gain}`, location];

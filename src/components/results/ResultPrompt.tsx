@@ -9,6 +9,7 @@ import { formatDurationRange } from '../../lib/units/duration';
 import { Button } from '../ui/Button';
 import { Card } from '../ui/Card';
 import { IconTile } from '../ui/IconTile';
+import { joinUnbroken } from '../ui/joinUnbroken';
 import { RowText } from '../ui/RowText';
 
 interface ResultPromptProps {
@@ -27,7 +28,11 @@ export function ResultPrompt({ view, title, onLogResult }: ResultPromptProps): R
         <IconTile icon="flag" tone="success" />
         <RowText
           title={title}
-          caption={prediction ? `${timing}. We predicted ${formatDurationRange(prediction)}.` : `${timing}.`}
+          caption={
+            prediction
+              ? `${timing}. We predicted ${joinUnbroken([formatDurationRange(prediction)], '')}.`
+              : `${timing}.`
+          }
         />
       </XStack>
       <LogResultButton view={view} onLogResult={onLogResult} />

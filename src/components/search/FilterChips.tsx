@@ -8,7 +8,7 @@ import type { SearchFilters } from '../../lib/search/searchFilters';
 import { space } from '../../theme/tokens';
 import { Chip } from '../ui/Chip';
 
-export type FilterSheetName = 'filters' | 'dates';
+export type FilterSheetName = 'filters' | 'dates' | 'home';
 
 const CHIPS: { name: FilterName; inactiveLabel: string; sheetName: FilterSheetName }[] = [
   { name: 'travelLimit', inactiveLabel: 'Anywhere', sheetName: 'filters' },
@@ -41,6 +41,7 @@ export function FilterChips({ filters, onChange, onOpenSheet }: FilterChipsProps
       contentContainerStyle={{ paddingHorizontal: space.gutter, gap: space.sm }}
     >
       <Chip label={SPORT_LABELS[filters.sport]} isSelected onPress={() => onOpenSheet('filters')} />
+      {!context.home && <Chip label="Near me" icon="map-pin" onPress={() => onOpenSheet('home')} />}
       {orderedChips.map(({ name, inactiveLabel, activeLabel, sheetName }) => (
         <Chip
           key={name}

@@ -2,9 +2,11 @@ import { type ReactElement, useState } from 'react';
 import { YStack } from 'tamagui';
 
 import type { RaceSearch } from '../../hooks/search/useRaceSearch';
+import { saveHome } from '../../actions/saveHome';
 import { useSearchContext } from '../../hooks/search/useSearchFilters';
 import { MAX_QUERY_LENGTH, type SearchFilters } from '../../lib/search/searchFilters';
 import { SORT_ORDER_LABELS, type SortOrder } from '../../lib/search/searchRows';
+import { HomeSheet } from '../account/HomeSheet';
 import { BottomSheet } from '../ui/BottomSheet';
 import { IconButton } from '../ui/IconButton';
 import { SegmentedControl } from '../ui/SegmentedControl';
@@ -71,6 +73,7 @@ export function SearchControls({
           onDone={closeSheet}
         />
       </BottomSheet>
+      <HomeSheet isOpen={openSheetName === 'home'} value={{}} onChange={saveHome} onClose={closeSheet} />
       <BottomSheet label="Dates" isOpen={openSheetName === 'dates'} onClose={closeSheet}>
         <DateWindowForm
           dateWindow={filters.dateWindow}

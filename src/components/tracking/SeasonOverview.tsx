@@ -8,7 +8,7 @@ import { countDaysBetween } from '../../lib/dates/calendarDate';
 import { formatCountdown, formatShortDate } from '../../lib/dates/formatDate';
 import { isUpcoming, type TrackedRaceView } from '../../lib/tracking/trackedRaceView';
 import { formatCount } from '../../lib/units/decimal';
-import { formatWholeDistance } from '../../lib/units/quantity';
+import { formatDistance } from '../../lib/units/quantity';
 import { usePalette } from '../../theme/usePalette';
 import { SummaryCard } from '../ui/Card';
 import { ChartCanvas, ChartLabel } from '../ui/ChartCanvas';
@@ -34,7 +34,7 @@ export function SeasonOverview({ views }: { views: TrackedRaceView[] }): ReactEl
           Ahead of you
         </Text>
         <Text variant="numeral">
-          {formatCount(upcomingViews.length, 'race')} · {formatWholeDistance(totalKm, unitSystem)}
+          {formatCount(upcomingViews.length, 'race')} · {formatDistance(totalKm, unitSystem)}
         </Text>
       </YStack>
       <RaceTimeline views={upcomingViews} endDate={lastView.race.date} />

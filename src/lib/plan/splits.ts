@@ -16,6 +16,8 @@ export const TARGET_POSITION_LABELS: Record<RangePosition, string> = {
 export interface Split {
   distanceKm: number;
   durationSec: number;
+  /** For the pace, which would otherwise differ between even thirds. */
+  unroundedSec: number;
   /** Distance and time from the start to the end of this third. */
   endKm: number;
   elapsedSec: number;
@@ -24,13 +26,12 @@ export interface Split {
 /** One split per third of the course, in whole seconds that sum to `targetSec`. */
 export function buildSplits(distanceKm: number, targetSec: number, strategy: SplitStrategy): Split[] {
   const splitKm = distanceKm / SPLIT_COUNT;
-  const durationsSec = roundToTotal(
-    SPLIT_FACTORS[strategy].map((factor) => (factor * targetSec) / SPLIT_COUNT),
-    targetSec,
-  );
+  const unroundedSecs = SPLIT_FACTORS[strategy].map((factor) => (factor * targetSec) / SPLIT_COUNT);
+  const durationsSec = roundToTotal(unroundedSecs, targetSec);
   return durationsSec.map((durationSec, index) => ({
     distanceKm: splitKm,
     durationSec,
+    unroundedSec: unroundedSecs[index] ?? durationSec,
     endKm: splitKm * (index + 1),
     elapsedSec: durationsSec.slice(0, index + 1).reduce((sum, seconds) => sum + seconds),
   }));

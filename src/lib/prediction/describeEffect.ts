@@ -8,10 +8,12 @@ export function describeEffect(before: Prediction | undefined, after: Prediction
 
   const changeSec = after.midSec - before.midSec;
   const changePoints = after.readiness - before.readiness;
-  if (changeSec === 0 && changePoints === 0) return 'No change so far';
+  const isNarrower = after.highSec - after.lowSec < before.highSec - before.lowSec;
+  if (changeSec === 0 && changePoints === 0 && !isNarrower) return 'No change so far';
 
+  const sameTimeText = isNarrower ? 'Narrower range' : 'Same time';
   const time =
-    changeSec === 0 ? 'Same time' : `${formatDuration(Math.abs(changeSec))} ${changeSec < 0 ? 'faster' : 'slower'}`;
+    changeSec === 0 ? sameTimeText : `${formatDuration(Math.abs(changeSec))} ${changeSec < 0 ? 'faster' : 'slower'}`;
   const readiness =
     changePoints === 0 ? 'same readiness' : `readiness ${changePoints > 0 ? 'up' : 'down'} ${Math.abs(changePoints)}`;
   return `${time}, ${readiness}`;

@@ -10,6 +10,7 @@ import {
   type PowerKind,
 } from '../../../lib/fitness/powerCurve';
 import { SectionHeader } from '../../ui/SectionHeader';
+import { Text } from '../../ui/Text';
 import { MassRow } from '../MassRow';
 import { PowerCurveChart } from '../PowerCurveChart';
 import { PowerCurveWarning } from '../PowerCurveWarning';
@@ -20,6 +21,7 @@ export function PowerSection(props: SectionProps): ReactElement {
   const { profile, onEdit } = props;
   const { massKg } = profile;
   const powerByKind = getPowerByKind(profile);
+  const pointCount = listPowerPoints(powerByKind).length;
   const predictingKind = getPredictingPowerKind(powerByKind);
 
   function renderRow(kind: PowerKind): ReactElement {
@@ -34,11 +36,16 @@ export function PowerSection(props: SectionProps): ReactElement {
       <SectionHeader title="Power curve">
         <UpdatedBadge entry={predictingKind && profile.entryByKind[predictingKind]} />
       </SectionHeader>
-      {listPowerPoints(powerByKind).length > 0 && (
+      {pointCount > 1 && (
         <YStack paddingHorizontal="gutter" paddingBottom="md" gap="md">
           <PowerCurveChart powerByKind={powerByKind} height={148} />
           <PowerCurveWarning powerByKind={powerByKind} />
         </YStack>
+      )}
+      {pointCount === 1 && (
+        <Text color="text-secondary" paddingHorizontal="gutter" paddingBottom="md">
+          Add a second duration to see your curve.
+        </Text>
       )}
       {POWER_DURATIONS.map(({ kind }) => renderRow(kind)).reverse()}
       <MassRow onEdit={() => onEdit({ kind: 'mass', sport: 'ride' })} />
