@@ -7,6 +7,7 @@ import { formatDuration, formatDurationRange } from '../../lib/units/duration';
 import { formatPaceOrSpeedRange } from '../../lib/units/pace';
 import { SummaryCard } from '../ui/Card';
 import { FittedFigure } from '../ui/FittedFigure';
+import { joinUnbroken } from '../ui/joinUnbroken';
 import { RangeBar } from '../ui/RangeBar';
 import { ScoreRing } from '../ui/ScoreRing';
 import { Text } from '../ui/Text';
@@ -16,6 +17,7 @@ export function PredictionCard({ inputs, isFrozen }: { inputs: ExplanationInputs
   const range = formatDurationRange(prediction);
   const middle = `Middle ${formatDuration(prediction.midSec)}`;
   const conservativeTime = formatConservativeTime(prediction.conservativeSec);
+  const fitLabel = FIT_LABELS[getFitLevel(prediction.fitScore)];
   return (
     <SummaryCard gap="sm">
       <XStack gap="sm" alignItems="flex-start">
@@ -25,7 +27,7 @@ export function PredictionCard({ inputs, isFrozen }: { inputs: ExplanationInputs
           </Text>
           <FittedFigure>{range}</FittedFigure>
           <Text variant="caption" color="text-secondary">
-            {formatPaceOrSpeedRange(race, prediction, unitSystem)} · {FIT_LABELS[getFitLevel(prediction.fitScore)]}
+            {joinUnbroken([formatPaceOrSpeedRange(race, prediction, unitSystem), fitLabel], ' · ')}
           </Text>
         </YStack>
         <ScoreRing score={prediction.fitScore} label="Fit" size="large" />

@@ -4,7 +4,7 @@ import { Circle, G, Line, Polygon, Polyline } from 'react-native-svg';
 import { usePalette } from '../../theme/usePalette';
 import { ChartCanvas, ChartLabel } from './ChartCanvas';
 
-const PADDING = { top: 18, bottom: 22, side: 6 };
+const PADDING = { top: 22, bottom: 22, side: 6 };
 
 interface ChartPoint {
   x: number;
@@ -94,7 +94,7 @@ export function LineChart(props: LineChartProps): ReactElement {
         {dottedPoints.map(({ x, y, label }, index) => (
           <G key={index}>
             <Circle cx={getX(x)} cy={getY(y)} r={4} fill={palette.accent} />
-            <ChartLabel variant="smallStrong" color="text" y={getY(y) - 9} {...getLabelPosition(x)}>
+            <ChartLabel variant="smallStrong" color="text" y={getY(y) - 12} {...getLabelPosition(x)}>
               {label}
             </ChartLabel>
           </G>

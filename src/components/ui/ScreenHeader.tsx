@@ -3,6 +3,9 @@ import { XStack, YStack } from 'tamagui';
 
 import { Text } from './Text';
 
+/** A longer title, such as a race's full name, is set smaller so that it does not fill a small screen. */
+const MAX_LARGE_TITLE_LENGTH = 40;
+
 interface ScreenHeaderProps {
   overline: string;
   title: string;
@@ -24,10 +27,10 @@ export function ScreenHeader({ overline, title, actions, isBelowBackBar = false 
       borderColor="divider"
     >
       <YStack flex={1} gap="xxs">
-        <Text variant="overline" color="accent">
+        <Text variant="overline" color="accent" numberOfLines={2}>
           {overline}
         </Text>
-        <Text variant="title" role="heading" aria-level={1}>
+        <Text variant={title.length > MAX_LARGE_TITLE_LENGTH ? 'subtitle' : 'title'} role="heading" aria-level={1}>
           {title}
         </Text>
       </YStack>
