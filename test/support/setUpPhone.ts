@@ -1,5 +1,12 @@
 import 'react-native-gesture-handler/jestSetup';
+
 import { globalAgent } from 'node:http';
+import { format } from 'node:util';
+
+// A logged error fails its test. The exception is the `act` warning, since the real server responds outside `act`.
+const loggedErrors: string[] = [];
+console.error = (...parts) => loggedErrors.push(format(...parts));
+afterEach(() => expect(loggedErrors.splice(0).filter((error) => !error.includes('not wrapped in act'))).toEqual([]));
 
 // Loading the routes blocks the event loop for so long that the server closes the previous file's idle connections.
 beforeAll(() => globalAgent.destroy());
