@@ -46,7 +46,7 @@ function listDefects() {
 
 async function listScreenDefects(heading) {
   await screen.findAllByRole('heading', { name: heading });
-  await waitFor(() => expect(screen.queryByLabelText(/^(Loading|Searching)/)).toBeNull());
+  await waitFor(() => expect(screen.queryAllByLabelText(/^(Loading|Searching)/).length).toBe(0));
   return listDefects().map((defect) => `${heading}: ${defect}`);
 }
 
