@@ -1,4 +1,3 @@
-import { FlashList } from '@shopify/flash-list';
 import type { ReactElement } from 'react';
 import { YStack } from 'tamagui';
 
@@ -10,6 +9,7 @@ import { Screen } from '../components/ui/Screen';
 import { ScreenHeader } from '../components/ui/ScreenHeader';
 import { useIsOnline } from '../hooks/core/useIsOnline';
 import { useDisputeRefresh, useDisputes } from '../hooks/disputes/useDisputes';
+import { RecyclingList } from '../components/ui/RecyclingList';
 
 export default function DisputesRoute(): ReactElement {
   const disputes = useDisputes();
@@ -37,12 +37,11 @@ export default function DisputesRoute(): ReactElement {
   }
   return (
     <Screen header={<BackBar />} isScrollable={false}>
-      <FlashList
+      <RecyclingList
         data={disputes}
         keyExtractor={({ id }) => id}
         renderItem={({ item }) => <DisputeItem dispute={item} />}
         ListHeaderComponent={header}
-        maintainVisibleContentPosition={{ disabled: true }}
         tabIndex={0}
         {...refresh.pullToRefresh}
       />

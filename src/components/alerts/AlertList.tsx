@@ -1,5 +1,4 @@
 import type { ReactElement, ReactNode } from 'react';
-import { FlatList } from 'react-native';
 import { YStack } from 'tamagui';
 
 import type { Alert, AlertMatch, AlertUsage } from '../../api/schema.generated';
@@ -19,6 +18,7 @@ import { AlertRow } from './AlertRow';
 import { AlertUsageCard } from './AlertUsageCard';
 import { MatchRow } from './MatchRow';
 import { PushNotice } from './PushNotice';
+import { RecyclingList } from '../ui/RecyclingList';
 
 const PAUSED_CAPTION =
   'These came after your free alerts ran out. We send them next month, soonest race first, or now with Season.';
@@ -86,14 +86,15 @@ export function AlertList(props: AlertListProps): ReactElement {
   function renderRow({ item: row }: { item: Row }): ReactElement {
     if (row.type === 'section') return <SectionTitle title={row.title} caption={row.caption} />;
     if (row.type === 'match') return <MatchRow match={row.match} />;
-    return <AlertRow alert={row.alert} onEdit={() => onEdit(row.alert)} />;
+    // The key keeps a recycled row from showing the pending switch of another alert.
+    return <AlertRow key={row.id} alert={row.alert} onEdit={() => onEdit(row.alert)} />;
   }
 
-  // FlashList 2.0 throws when a row reports its layout after the data has shrunk, as it does here on an upgrade.
   return (
-    <FlatList
+    <RecyclingList
       data={rows}
       keyExtractor={(row) => row.id}
+      getItemType={(row) => row.type}
       renderItem={renderRow}
       contentContainerStyle={{ paddingBottom: space.xl }}
       {...refresh.pullToRefresh}

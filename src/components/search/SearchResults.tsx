@@ -1,4 +1,3 @@
-import { FlashList } from '@shopify/flash-list';
 import { type ReactElement, useState } from 'react';
 
 import { useRaceSearch } from '../../hooks/search/useRaceSearch';
@@ -11,6 +10,7 @@ import { SearchControls } from './SearchControls';
 import { SearchPlaceholder } from './SearchPlaceholder';
 import { SearchResultRow } from './SearchResultRow';
 import { SearchSummary } from './SearchSummary';
+import { RecyclingList } from '../ui/RecyclingList';
 
 interface SearchResultsProps {
   filters: SearchFilters;
@@ -28,11 +28,10 @@ export function SearchResults({ filters, onChangeFilters }: SearchResultsProps):
 
   return (
     <>
-      <FlashList
+      <RecyclingList
         data={search.rows}
         keyExtractor={(row) => row.race.id}
         renderItem={({ item }) => <SearchResultRow row={item} isGreyed={isOffline} />}
-        maintainVisibleContentPosition={{ disabled: true }}
         keyboardShouldPersistTaps="handled"
         keyboardDismissMode="on-drag"
         ListHeaderComponent={

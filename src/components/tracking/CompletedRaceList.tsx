@@ -1,4 +1,3 @@
-import { FlashList } from '@shopify/flash-list';
 import type { ReactElement } from 'react';
 
 import { useCompletedRaces } from '../../hooks/tracking/useTrackedRaces';
@@ -6,6 +5,7 @@ import type { TrackedRaceView } from '../../lib/tracking/trackedRaceView';
 import { CompletedRaceRow } from '../results/CompletedRaceRow';
 import { TrackRecordHeader } from '../results/TrackRecordHeader';
 import { EmptyState } from '../ui/EmptyState';
+import { RecyclingList } from '../ui/RecyclingList';
 
 interface CompletedRaceListProps {
   onEditResult: (view: TrackedRaceView) => void;
@@ -18,11 +18,10 @@ export function CompletedRaceList({ onEditResult, onShowUpcoming }: CompletedRac
     <CompletedRaceRow view={item} onEditResult={onEditResult} />
   );
   return (
-    <FlashList
+    <RecyclingList
       data={views}
       keyExtractor={(view) => view.race.id}
       renderItem={renderItem}
-      maintainVisibleContentPosition={{ disabled: true }}
       ListHeaderComponent={<TrackRecordHeader />}
       ListEmptyComponent={
         <EmptyState

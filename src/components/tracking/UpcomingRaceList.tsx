@@ -1,4 +1,3 @@
-import { FlashList } from '@shopify/flash-list';
 import type { ReactElement } from 'react';
 import { YStack } from 'tamagui';
 
@@ -21,6 +20,7 @@ import { SectionHeader } from '../ui/SectionHeader';
 import { SeasonOverview } from './SeasonOverview';
 import { TrackedRaceCount } from './TrackedRaceCount';
 import { TrackedRaceRow } from './TrackedRaceRow';
+import { RecyclingList } from '../ui/RecyclingList';
 
 interface UpcomingRaceListProps {
   onLogResult: (view: TrackedRaceView) => void;
@@ -34,11 +34,10 @@ export function UpcomingRaceList({ onLogResult }: UpcomingRaceListProps): ReactE
     <UpcomingRace view={item} onLogResult={onLogResult} />
   );
   return (
-    <FlashList
+    <RecyclingList
       data={views}
       keyExtractor={(view) => view.race.id}
       renderItem={renderItem}
-      maintainVisibleContentPosition={{ disabled: true }}
       ListHeaderComponent={
         <>
           <YStack paddingHorizontal="gutter" paddingBottom={hasHeaderCard ? 'lg' : 0} gap="lg">

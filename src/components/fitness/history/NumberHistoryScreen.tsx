@@ -1,4 +1,3 @@
-import { FlashList } from '@shopify/flash-list';
 import { type ReactElement, useState } from 'react';
 
 import { useUnitSystem } from '../../../hooks/account/useAthlete';
@@ -23,6 +22,7 @@ import { Text } from '../../ui/Text';
 import { NumberSheet } from '../NumberSheet';
 import { EntrySheets } from './EntrySheets';
 import { HistorySummary } from './HistorySummary';
+import { RecyclingList } from '../../ui/RecyclingList';
 
 function EntryRow({ row, onSelect }: { row: HistoryRow; onSelect: (entry: FitnessNumber) => void }): ReactElement {
   const { date, source, value } = describeEntry(row.entry, useUnitSystem(), useToday());
@@ -56,12 +56,11 @@ export function NumberHistoryScreen({ kind, sport }: HistorySubject): ReactEleme
         footer={newestRow && <Button label="Update" icon="edit-2" onPress={edit} />}
       >
         {newestRow ? (
-          <FlashList
+          <RecyclingList
             data={rows}
             keyExtractor={(row) => row.entry.id}
             renderItem={({ item }) => <EntryRow row={item} onSelect={setSelectedEntry} />}
             // A new entry is inserted at the top, where it should be seen instead of scrolled past.
-            maintainVisibleContentPosition={{ disabled: true }}
             ListHeaderComponent={
               <>
                 {title}
