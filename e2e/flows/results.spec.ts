@@ -151,3 +151,36 @@ test('the hit rate is locked on the free tier', async ({ page }) => {
   await expect(page.getByRole('button', { name: 'Unlock with Season' })).toBeVisible();
   await expect(page.getByText('100% (1/1)')).toHaveCount(0);
 });
+
+test('the track record says that its chart leaves out a ninth finish', async ({ page }) => {
+  const idSuffixes = [
+    'past-10k',
+    'past-half',
+    'past-trail',
+    'past-marathon',
+    'past-ride',
+    'flat-10k',
+    'hill-10k',
+    'skyline',
+    'road-ride',
+  ];
+  const updatedAt = new Date().toISOString();
+  const finish = {
+    didFinish: true,
+    finishSec: 3030,
+    range: { lowSec: 2880, midSec: 3000, highSec: 3120 },
+    insideRange: true,
+  };
+  const records = idSuffixes
+    .map((suffix) => `dev-${suffix}`)
+    .flatMap((id) => [
+      buildTrackedRaceRecord(id, -3, { status: 'completed' }),
+      { type: 'result', id, updatedAt, data: { ...finish, trackedRaceId: id, loggedAt: updatedAt } },
+    ]);
+  await openAppWith(page, { tier: 'season', records });
+  await showCompletedRaces(page);
+
+  await page.getByRole('button', { name: /^Track record, 100% \(9\/9\)/ }).click();
+
+  await expect(page.getByText('The chart shows your last 8 finishes')).toBeVisible();
+});

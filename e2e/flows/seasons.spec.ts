@@ -62,7 +62,7 @@ test('a marathoner in miles who knows no threshold pace plans, trains, races and
     await showCompletedRaces(page);
     await expect(getButton(page, /^Autumn Peak Marathon, .*3:41:00, Outside/)).toBeVisible();
     await openTab(page, 'Profile');
-    await expect(getButton(page, /^Threshold pace history, Updated today · was\s8:15 \/mi/)).toBeVisible();
+    await expect(getButton(page, /^Threshold pace history, Updated today · was\s8:15\s\/mi/)).toBeVisible();
   });
 });
 

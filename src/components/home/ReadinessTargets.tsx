@@ -81,7 +81,7 @@ function TargetCell({ label, currentKm, targetKm, gainPoints, onPress }: TargetC
   const target = formatTargetDistance(targetKm, unitSystem);
   const isShort = currentKm < targetKm;
   const suffix = isShort ? `of ${target}` : unit;
-  const shortOutlook = gainPoints > 0 ? [`+${gainPoints} readiness`, `at ${target}`] : ['Nearly there'];
+  const shortOutlook = gainPoints > 0 ? [`+${gainPoints} readiness`, 'to gain'] : ['Nearly there'];
   const outlook = isShort ? shortOutlook : ['Covers the', `${target} needed`];
   return (
     <Touchable

@@ -14,6 +14,7 @@ import { calculatePreviousAverageKm, type FitnessProfile } from '../../../lib/fi
 import type { NumberTarget } from '../../../lib/forms/numberForm';
 import { space } from '../../../theme/tokens';
 import { Icon } from '../../ui/Icon';
+import { joinUnbroken } from '../../ui/joinUnbroken';
 import { ListRow } from '../../ui/ListRow';
 import { Text } from '../../ui/Text';
 import { Touchable } from '../../ui/Touchable';
@@ -57,7 +58,8 @@ export function NumberRow({ profile, kind, note, valueNote, onEdit }: NumberRowP
   const valueText = formatNumberValue(kind, value, unitSystem);
   const previousValue = kind === 'weeklyKm' ? calculatePreviousAverageKm(profile) : findPreviousValue(history);
   const previousValueText = formatNumberValue(kind, previousValue ?? value, unitSystem);
-  const previousText = previousValueText === valueText ? '' : ` · was\u00a0${previousValueText}`;
+  const previousText =
+    previousValueText === valueText ? '' : ` · ${joinUnbroken(['was', previousValueText], '\u00a0')}`;
   const captions = [note, `${formatLastUpdated(newestEntry.enteredAt, today)}${previousText}`].filter(Boolean);
   return (
     <XStack borderTopWidth={1} borderColor="divider">
