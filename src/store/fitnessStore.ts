@@ -1,7 +1,7 @@
 import { randomUUID } from 'expo-crypto';
 
 import type { FitnessNumberData, FitnessSummary, Sport } from '../api/schema.generated';
-import { listNumberHistory } from '../lib/fitness/currentNumbers';
+import { findCurrentEntry } from '../lib/fitness/currentNumbers';
 import { summarizeFitness, type FitnessProfile } from '../lib/fitness/summarizeFitness';
 import { fitnessNumberSchema } from '../storage/recordSchemas';
 import { athleteStore } from './athleteStore';
@@ -34,10 +34,10 @@ export const fitnessSummaryStores = { run: deriveSummaryStore('run'), ride: deri
 /** Appends an entry for each of `values`, which are metric, and returns the ids of the new entries. */
 export function addFitnessNumbers(values: FitnessValue[], source: FitnessNumberData['source'] = 'typed'): string[] {
   const now = new Date().toISOString();
-  const entries = fitnessNumberCollection.records.getState();
+  const profiles = { run: fitnessProfileStores.run.getState(), ride: fitnessProfileStores.ride.getState() };
   const addedIds: string[] = [];
   for (const value of values) {
-    const [currentEntry] = listNumberHistory(entries, value);
+    const currentEntry = findCurrentEntry(profiles[value.sport], value.kind, value.weekStart);
     if (currentEntry?.value === value.value && isWithinDoubleTap(currentEntry.updatedAt)) continue;
 
     const id = randomUUID();

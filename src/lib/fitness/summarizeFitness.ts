@@ -35,10 +35,11 @@ export interface FitnessProfile extends CurrentNumbers {
 
 type ProfileValues = Omit<FitnessProfile, 'missingFields' | 'summary'>;
 
-/** The weeks that have a value, oldest first. */
-function listWeeks({ entryByWeekStart }: CurrentNumbers): TrainingWeek[] {
+/** The newest `weekCount` weeks that have a value, oldest first. */
+function listLatestWeeks({ entryByWeekStart }: CurrentNumbers, weekCount: number): TrainingWeek[] {
   return Array.from(entryByWeekStart.keys())
     .sort()
+    .slice(-weekCount)
     .map((weekStart) => ({ weekStart, distanceKm: entryByWeekStart.get(weekStart)?.value ?? 0 }));
 }
 
@@ -49,7 +50,7 @@ function calculateAverageKm(weeks: TrainingWeek[]): number | undefined {
 
 /** The average before the newest week. Undefined until a week has left the average. */
 export function calculatePreviousAverageKm(currentNumbers: CurrentNumbers): number | undefined {
-  const earlierWeeks = listWeeks(currentNumbers).slice(-AVERAGED_WEEK_COUNT - 1, -1);
+  const earlierWeeks = listLatestWeeks(currentNumbers, AVERAGED_WEEK_COUNT + 1).slice(0, -1);
   return earlierWeeks.length === AVERAGED_WEEK_COUNT ? calculateAverageKm(earlierWeeks) : undefined;
 }
 
@@ -78,7 +79,7 @@ function buildSummary(values: ProfileValues): FitnessSummary | undefined {
 export function summarizeFitness({ entries, sport, massKg }: FitnessInputs, today: string): FitnessProfile {
   const currentNumbers = getCurrentNumbers(entries, sport);
   const { lastEnteredAt } = currentNumbers;
-  const averagedWeeks = listWeeks(currentNumbers).slice(-AVERAGED_WEEK_COUNT);
+  const averagedWeeks = listLatestWeeks(currentNumbers, AVERAGED_WEEK_COUNT);
   const values: ProfileValues = {
     ...currentNumbers,
     sport,

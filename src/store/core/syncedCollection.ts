@@ -53,7 +53,8 @@ export function createSyncedCollection<const Type extends string, Data extends o
     if (item?.data === undefined) return undefined;
     let record = recordByData.get(item.data);
     if (record === undefined) {
-      record = { ...item.data, id: item.id, updatedAt: item.updatedAt };
+      // With the spread last, records share one hidden class, which speeds up a scan of the history.
+      record = { id: item.id, updatedAt: item.updatedAt, ...item.data };
       recordByData.set(item.data, record);
     }
     return record;
