@@ -1,4 +1,13 @@
-export const BILLING_MODES = ['normal', 'slow', 'refused', 'cancelled', 'pending', 'unavailable', 'noAnswer'] as const;
+export const BILLING_MODES = [
+  'normal',
+  'slow',
+  'refused',
+  'cancelled',
+  'pending',
+  'unavailable',
+  'noAnswer',
+  'noOffer',
+] as const;
 
 /** The switches that the fakes read on each call. */
 export interface FakeSettings {

@@ -43,16 +43,22 @@ export function createFakeBilling(settings: FakeSettings, tokenStore: TokenStore
 
   return {
     async getOffer(): Promise<OfferOutcome> {
+      if (settings.billingMode === 'noOffer') await new Promise(() => undefined);
       return settings.billingMode === 'unavailable' ? { status: 'unavailable' } : { status: 'available', offer: OFFER };
     },
 
     async purchase(): Promise<PurchaseOutcome> {
       const { billingMode } = settings;
       await waitForStore();
-      if (billingMode === 'normal' || billingMode === 'slow' || billingMode === 'noAnswer') {
-        return { status: 'purchased', receipt: await issueReceipt(addYears(new Date(), 1)) };
+      switch (billingMode) {
+        case 'refused':
+        case 'cancelled':
+        case 'pending':
+        case 'unavailable':
+          return { status: billingMode };
+        default:
+          return { status: 'purchased', receipt: await issueReceipt(addYears(new Date(), 1)) };
       }
-      return { status: billingMode };
     },
 
     async restore(): Promise<ReceiptOutcome> {

@@ -3,6 +3,8 @@ import { API_URL } from '../support/addresses';
 import { importMatchingRaces, openAlerts, seedAccountWithAlert } from '../support/alerts';
 import { openApp, openAppWith, setOffline } from '../support/app';
 import { captureScreen } from '../support/captureScreen';
+import { openSheet, pressSheetButton } from '../support/controls';
+import { holdRequests } from '../support/network';
 import { expect, test } from '../support/test';
 
 test('the first alert', async ({ page }) => {
@@ -44,6 +46,31 @@ test('alerts with Season', async ({ page }) => {
   await expect(page.getByRole('button', { name: /^Edit .*/ }).last()).toContainText('Off');
   await setOffline(page, true);
   await captureScreen(page, 'alerts-offline');
+});
+
+test('an alert without matches, edited and deleted', async ({ page }) => {
+  const { email } = await seedAccountWithAlert();
+  await openApp(page, email);
+  await openAlerts(page);
+  await page.getByRole('radio', { name: /^Matches/ }).click();
+  await captureScreen(page, 'alerts-no-matches');
+
+  await page.getByRole('radio', { name: /^Your alerts/ }).click();
+  await openSheet(page, 'Edit Road half marathons');
+  await captureScreen(page, 'alert-sheet-edit');
+
+  await pressSheetButton(page, 'Delete alert');
+  await captureScreen(page, 'alert-delete');
+});
+
+test('alerts that are loading', async ({ page }) => {
+  const { email } = await seedAccount(API_URL);
+  await page.route(`${API_URL}/alerts*`, (route) => route.abort());
+  await openApp(page, email);
+  await holdRequests(page, '/alerts*');
+  await openAlerts(page);
+  await expect(page.getByRole('progressbar', { name: 'Loading your alerts' })).toBeVisible();
+  await captureScreen(page, 'alerts-loading');
 });
 
 test('alerts that fail to load', async ({ page }) => {

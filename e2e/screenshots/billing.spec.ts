@@ -30,6 +30,17 @@ test('paywall without a store', async ({ page }) => {
   await captureScreen(page, 'paywall-unavailable');
 });
 
+test('paywall without a price', async ({ page }) => {
+  await openAppWith(page);
+  await setBillingMode(page, 'noOffer');
+  await openPaywall(page);
+  await expect(page.getByRole('progressbar')).toBeVisible();
+  await captureScreen(page, 'paywall-loading');
+
+  await expect(getButton(page, 'Try again')).toBeVisible();
+  await captureScreen(page, 'paywall-price-failed');
+});
+
 test('Season and its end', async ({ page }) => {
   await openAppWith(page, { tier: 'season', trackedRaces: THREE_RACES });
   await openPaywall(page);

@@ -2,6 +2,7 @@ import { createEmail } from '../../test/support/seedAccount';
 import { openApp, openAppWith, openRace, setOffline } from '../support/app';
 import { captureScreen } from '../support/captureScreen';
 import { openDisputes, openDisputeSheet, sendDispute } from '../support/disputes';
+import { holdRequests } from '../support/network';
 import { expect, test } from '../support/test';
 
 test('no disputes', async ({ page }) => {
@@ -9,6 +10,14 @@ test('no disputes', async ({ page }) => {
   await openDisputes(page);
   await expect(page.getByText('Nothing disputed')).toBeVisible();
   await captureScreen(page, 'disputes-empty');
+});
+
+test('disputes that are loading', async ({ page }) => {
+  await openAppWith(page);
+  await holdRequests(page, '/disputes');
+  await openDisputes(page);
+  await expect(page.getByRole('progressbar', { name: 'Loading your disputes' })).toBeVisible();
+  await captureScreen(page, 'disputes-loading');
 });
 
 test('disputes in every status', async ({ page }) => {
