@@ -39,7 +39,7 @@ export default defineConfig({
   ],
   webServer: [
     {
-      command: 'npm run dev --prefix server',
+      command: 'tsx e2e/support/dropDatabase.ts && npm run dev --prefix server',
       url: `${API_URL}/health`,
       env: { PORT: API_PORT, DATABASE_URL },
       reuseExistingServer: !process.env.CI,

@@ -95,7 +95,7 @@ test('searches everywhere once the travel chip is removed', async ({ page }) => 
 
   await pressButton(page, 'Remove Within 300 km');
 
-  await expect(page.getByText(/^\d{3} races/)).toBeVisible();
+  await expect(page.getByText(/^2\d\d races/)).toBeVisible();
 });
 
 test('offers the other sport when only it has the race', async ({ page }) => {

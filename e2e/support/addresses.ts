@@ -6,4 +6,5 @@ export const APP_PORT = process.env.E2E_APP_PORT ?? '8181';
 
 export const API_URL = `http://localhost:${API_PORT}`;
 export const APP_URL = `http://localhost:${APP_PORT}`;
-export const DATABASE_URL = replaceDatabaseName(getDevDatabaseUrl(), `startworthy_e2e_${API_PORT}_test`);
+export const DATABASE_NAME = `startworthy_e2e_${API_PORT}_test`;
+export const DATABASE_URL = replaceDatabaseName(getDevDatabaseUrl(), DATABASE_NAME);
